@@ -1,0 +1,2 @@
+export * from './movements/types';
+export * from './records';
