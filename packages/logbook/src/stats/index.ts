@@ -1,0 +1,4 @@
+export * from './activity';
+export * from './days';
+export * from './journal';
+export * from './personal-records';
