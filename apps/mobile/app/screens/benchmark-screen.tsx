@@ -1,0 +1,9 @@
+import { Screen } from '@/src/components/screen';
+
+export function BenchmarkScreen() {
+  return (
+    <Screen title="Benchmark">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/src/components/screen';
+
+export function BenchmarksScreen() {
+  return (
+    <Screen title="Benchmarks" kind="tab">
+      {null}
+    </Screen>
+  );
+}

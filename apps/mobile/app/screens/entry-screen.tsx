@@ -1,0 +1,9 @@
+import { Screen } from '@/src/components/screen';
+
+export function EntryScreen() {
+  return (
+    <Screen title="Entry">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/src/components/screen';
+
+export function KitScreen() {
+  return (
+    <Screen title="Kit">
+      {null}
+    </Screen>
+  );
+}

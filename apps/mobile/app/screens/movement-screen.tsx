@@ -1,0 +1,9 @@
+import { Screen } from '@/src/components/screen';
+
+export function MovementScreen() {
+  return (
+    <Screen title="Movement">
+      {null}
+    </Screen>
+  );
+}

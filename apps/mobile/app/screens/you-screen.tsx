@@ -1,0 +1,9 @@
+import { Screen } from '@/src/components/screen';
+
+export function YouScreen() {
+  return (
+    <Screen title="You" kind="tab">
+      {null}
+    </Screen>
+  );
+}

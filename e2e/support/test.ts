@@ -1,0 +1,27 @@
+import { test as base, expect } from '@playwright/test';
+import { serveBuilds } from '../../scripts/web/serve';
+
+/** Every test fails on an uncaught error in the app, or on a request beyond the app's origin. */
+export const test = base.extend<object, { origin: string }>({
+  origin: [
+    async ({ browserName: _ }, provide) => {
+      const { origin, close } = await serveBuilds(0);
+      await provide(origin);
+      close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ origin }, provide) => provide(origin),
+  context: async ({ context, origin }, provide) => {
+    const faults = [];
+    context.on('weberror', (fault) => faults.push(fault.error().stack));
+    context.on('request', (request) => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== origin) faults.push(`Requested ${url}`);
+    });
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };

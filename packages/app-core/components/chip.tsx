@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import { Pressable, type PressableProps } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+type Props = Omit<PressableProps, 'children'> & {
+  label: string;
+  icon?: LucideIcon;
+  /** Makes the chip a checkbox. */
+  checked?: boolean;
+};
+
+export function Chip({ label, icon, checked, ...rest }: Props) {
+  const tone = checked ? 'on-accent' : 'ink';
+  const glyph = checked ? Check : icon;
+  return (
+    <Pressable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={checked}
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-3xl border px-3.5 py-1 active:opacity-60 ${checked ? 'border-accent bg-accent' : 'border-line bg-bar'}`}
+      {...rest}
+    >
+      {glyph && <Icon of={glyph} tone={tone} size={15} />}
+      <Text variant="label" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

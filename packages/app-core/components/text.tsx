@@ -1,0 +1,34 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { useColors, type Tone } from '../theme/colors';
+
+const variants = {
+  title: 'font-bold text-2xl',
+  heading: 'font-bold text-lg',
+  strong: 'font-semibold text-base',
+  body: 'font-normal text-base',
+  label: 'font-semibold text-sm',
+  small: 'font-normal text-sm',
+  overline: 'font-semibold text-xs uppercase tracking-wider',
+  tag: 'font-semibold text-xs',
+  tab: 'font-semibold text-[11px]',
+  /** Bold with no size of its own: the caller gives one. */
+  display: 'font-bold',
+};
+
+type Props = TextProps & {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  /** Digits of equal width, for a number that changes. */
+  tabular?: boolean;
+};
+
+export function Text({ variant = 'body', tone = 'ink', tabular, className, style, ...rest }: Props) {
+  const color = useColors()[tone];
+  return (
+    <NativeText
+      className={`${variants[variant]} ${className ?? ''}`}
+      style={[{ color }, tabular && { fontVariant: ['tabular-nums'] }, style]}
+      {...rest}
+    />
+  );
+}

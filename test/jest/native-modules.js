@@ -1,0 +1,13 @@
+// Stand-ins for the native modules that any screen may load. A test of an adapter brings its own.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// The preset's mock returns zeros, which would give every record the same id.
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
