@@ -1,2 +1,13 @@
 export * from './movements/types';
 export * from './records';
+export * from './blocks';
+export { pacing } from './calibrated/paces';
+export * from './equipment';
+export * from './loads';
+export * from './movements';
+export * from './plan-for-athlete';
+export * from './score';
+export * from './text/board';
+export * from './text/headings';
+export { describeItem, type TextOptions } from './text/item';
+export * from './text/numbers';

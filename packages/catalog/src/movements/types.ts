@@ -1,3 +1,4 @@
+import type { paces } from '../calibrated/paces';
 import type { ByLevel, Unit } from '../records';
 
 export const bodyParts = [
@@ -21,6 +22,8 @@ export type Implement =
 export type Movement = {
   id: string;
   name: string;
+  /** Where adding an "s" is wrong. */
+  plural?: string;
   bodyParts: readonly BodyPart[];
   /** All of these are needed. */
   equipment: readonly string[];
@@ -41,3 +44,8 @@ export type Movement = {
   cues: readonly [string, string, string];
   fault: string;
 };
+
+export type MovementId = keyof typeof paces;
+
+/** What is written by hand about a movement. Its pace is fitted and its clip is rendered. */
+export type MovementFacts = Omit<Movement, 'secPerUnit' | 'clip'> & { id: MovementId };
