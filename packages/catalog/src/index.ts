@@ -11,3 +11,5 @@ export * from './text/board';
 export * from './text/headings';
 export { describeItem, type TextOptions } from './text/item';
 export * from './text/numbers';
+export * from './benchmarks';
+export * from './benchmarks/types';
