@@ -1,0 +1,37 @@
+import {
+  hasMaxReps,
+  limits,
+  repsPerRound,
+  type Block,
+  type LogEntry,
+} from '@workout-timer/catalog';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { localDayOf } from '../stats/days';
+
+/** Athletes count a part of a run or a hold in different ways, so only plain reps can be carried. */
+const countsPlainReps = (block: Block): boolean =>
+  block.format === 'amrap' &&
+  !hasMaxReps(block) &&
+  block.items.every(({ unit }) => unit === 'reps' || unit === 'calories');
+
+/** With 30 reps to a round, 5 + 40 is 6 + 10. PRs compare rounds first, so it must be stored so. */
+export function carrySurplusReps(entry: LogEntry): LogEntry {
+  const [block, ...others] = entry.planSnapshot.blocks;
+  if (!block || others.length > 0 || !countsPlainReps(block)) return entry;
+  let { scoreRounds = 0, scoreReps = 0 } = entry;
+  while (scoreReps >= repsPerRound(block, scoreRounds) && scoreRounds < limits.count.max) {
+    scoreReps -= repsPerRound(block, scoreRounds);
+    scoreRounds += 1;
+  }
+  return { ...entry, scoreRounds, scoreReps };
+}
+
+/** `completedAt` moves with the day, because it orders the log and decides which result came first. */
+export function moveToDay(entry: LogEntry, day: string, now: Date): LogEntry {
+  const days = differenceInCalendarDays(parseISO(day), parseISO(localDayOf(entry)));
+  if (days === 0) return entry;
+  const moved = addDays(parseISO(entry.completedAt), days);
+  return { ...entry, localDate: day, completedAt: (moved < now ? moved : now).toISOString() };
+}
