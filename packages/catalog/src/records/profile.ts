@@ -29,7 +29,12 @@ export const profileSchema = v.object({
   loadStandard: v.optional(v.picklist(loadStandards)),
   /** The plan on Today. It travels with the profile to the TV. */
   todayPlan: v.optional(planSchema),
+  /** When onboarding made it. */
+  createdAt: v.optional(timestampSchema),
+  /** The last change of the kit, level or a setting. Absent until the first one. */
   updatedAt: v.optional(timestampSchema),
+  /** The last change of `todayPlan` or `defaultBudgetMin`, which merge apart from the rest. */
+  todayUpdatedAt: v.optional(timestampSchema),
   deleted: v.optional(v.boolean()),
 });
 

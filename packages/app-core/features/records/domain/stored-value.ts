@@ -1,0 +1,66 @@
+import type { Unreadable } from '@workout-timer/logbook';
+import * as v from 'valibot';
+import { StorageError } from './storage-error';
+
+const FORMAT_VERSION = 1;
+
+const newerSchema = v.object({ version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)) });
+const storedSchema = v.object({
+  version: v.literal(FORMAT_VERSION),
+  records: v.array(v.unknown()),
+});
+
+/**
+ * Every key holds a list of records. Whatever cannot be read stays in that list as it was found,
+ * so setting it aside needs no second write, and a later release may yet read it.
+ */
+export type StoredRecords = readonly unknown[];
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** A damaged value comes back as one unreadable record: its text. */
+export function unpack(text: string | undefined): StoredRecords | 'newer' {
+  if (text === undefined) return [];
+  const value = parseJson(text);
+  if (v.is(storedSchema, value)) return value.records;
+  return v.is(newerSchema, value) ? 'newer' : [text];
+}
+
+export const pack = (records: StoredRecords): string | undefined =>
+  records.length === 0 ? undefined : JSON.stringify({ version: FORMAT_VERSION, records });
+
+/** Sorts what a key holds into what this release can read and what it cannot. */
+export function checkStored<T>(
+  key: string,
+  text: string | undefined,
+  schema: v.GenericSchema<unknown, T>,
+): { records: T[]; unreadable: Unreadable[] } {
+  const stored = unpack(text);
+  if (stored === 'newer') {
+    return { records: [], unreadable: [{ key, reason: 'newer', text }] };
+  }
+  const records: T[] = [];
+  const unreadable: Unreadable[] = [];
+  for (const record of stored) {
+    const result = v.safeParse(schema, record, { abortEarly: true });
+    if (result.success) records.push(result.output);
+    else {
+      const found = typeof record === 'string' ? record : JSON.stringify(record);
+      unreadable.push({ key, reason: 'damaged', text: found });
+    }
+  }
+  return { records, unreadable };
+}
+
+/** Refuses a record that could not be read back. */
+export function checkBeforeWrite<T>(schema: v.GenericSchema<unknown, T>, record: unknown): T {
+  const result = v.safeParse(schema, record);
+  if (!result.success) throw new StorageError('invalid', result.issues);
+  return result.output;
+}
