@@ -1,1 +1,3 @@
+export * from './backup';
+export * from './merge';
 export * from './stats';

@@ -17,7 +17,7 @@ function beats(entry: LogEntry, best: LogEntry): boolean {
 }
 
 /** Ids settle equal times, so that every device replays the log in the same order. */
-const oldestFirst = (entries: readonly LogEntry[]): LogEntry[] =>
+export const oldestFirst = (entries: readonly LogEntry[]): LogEntry[] =>
   entries
     .map((entry) => ({ entry, atMs: Date.parse(entry.completedAt) }))
     .sort((a, b) => a.atMs - b.atMs || (a.entry.id < b.entry.id ? -1 : 1))

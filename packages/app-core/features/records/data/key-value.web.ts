@@ -15,7 +15,7 @@ export const keyValue: KeyValueStore = {
       changed = after !== before;
       return after;
     };
-    await update(key, noteChange, store);
+    await update<string | undefined>(key, noteChange, store);
     if (changed) tabs.postMessage(key);
   },
   onOtherTabWrite(listener) {
