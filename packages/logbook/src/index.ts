@@ -1,3 +1,4 @@
 export * from './backup';
 export * from './merge';
 export * from './stats';
+export * from './forms';

@@ -1,10 +1,4 @@
-import {
-  hasMaxReps,
-  limits,
-  repsPerRound,
-  type Block,
-  type LogEntry,
-} from '@workout-timer/catalog';
+import { limits, repsPerRound, type Block, type LogEntry } from '@workout-timer/catalog';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
@@ -13,8 +7,7 @@ import { localDayOf } from '../stats/days';
 /** Athletes count a part of a run or a hold in different ways, so only plain reps can be carried. */
 const countsPlainReps = (block: Block): boolean =>
   block.format === 'amrap' &&
-  !hasMaxReps(block) &&
-  block.items.every(({ unit }) => unit === 'reps' || unit === 'calories');
+  block.items.every(({ unit, amount }) => amount > 0 && (unit === 'reps' || unit === 'calories'));
 
 /** With 30 reps to a round, 5 + 40 is 6 + 10. PRs compare rounds first, so it must be stored so. */
 export function carrySurplusReps(entry: LogEntry): LogEntry {

@@ -1,10 +1,4 @@
-import {
-  fromKg,
-  limits,
-  textLength,
-  toKg,
-  type WeightUnit,
-} from '@workout-timer/catalog';
+import { fromKg, limits, textLength, toKg, type WeightUnit } from '@workout-timer/catalog';
 import { isExists } from 'date-fns/isExists';
 
 /** What a field holds, or why it cannot be read. */
