@@ -1,0 +1,114 @@
+import {
+  countOf,
+  hasMaxReps,
+  itemsOfRound,
+  type Block,
+  type BlockFormat,
+  type ClockEvent,
+  type Item,
+  type Run,
+} from '@workout-timer/catalog';
+import { isBetweenBlocks, type Phase } from './phases';
+import { isOver, readClock, type ClockReading } from './read-clock';
+import { replayOf } from './replay';
+import { roundsToDo, tapsCounted, type CountingTap, type Tally } from './tally';
+
+/** All that a clock shows beside its digits. It changes with a tap or a phase, never with a tick. */
+export type ClockFace = Pick<ClockReading, 'state' | 'blockIndex' | 'phase'> & {
+  /** "Block 2 of 5", in a plan of several. */
+  blockLabel?: string;
+  /** "Round 2 of 5", "3 rounds + 4 reps", "Interval 4 of 12". */
+  progress: string;
+  /** Reps tapped, where `progress` does not hold them. */
+  repsLabel?: string;
+  /** What to do now or, in the count-in and in a rest, what is about to start. */
+  items: Item[];
+  /** What follows `items`: another station or rung, a rest, or another block. */
+  next?: { items: Item[] } | { restSec: number } | { block: Block };
+  /** The counting taps that do something now. */
+  taps: readonly CountingTap[];
+  /** The next +1 Round finishes a For Time block. */
+  isLastRound: boolean;
+  /** What Undo would take back. A last round's tap is given as the Finish that it was. */
+  undoes?: ClockEvent['type'];
+};
+
+type Position = { block: Block; round: number; reps: number; interval: number; intervals: number };
+
+const intervalOf = ({ interval, intervals }: Position) =>
+  `Interval ${interval + 1} of ${intervals}`;
+
+const progressByFormat: Record<BlockFormat, (position: Position) => string> = {
+  forTime: ({ block, round }) => {
+    const total = roundsToDo(block);
+    return total === 1 ? 'For time' : `Round ${Math.min(round + 1, total)} of ${total}`;
+  },
+  amrap: ({ block, round, reps }) =>
+    hasMaxReps(block)
+      ? `Round ${round + 1}`
+      : `${countOf(round, 'round')} + ${countOf(reps, 'rep')}`,
+  emom: intervalOf,
+  tabata: intervalOf,
+};
+
+function repsLabelOf({ block, reps }: Position) {
+  const repsAreScore = block.format === 'tabata' || hasMaxReps(block);
+  const isShown = repsAreScore || (block.format === 'forTime' && reps > 0);
+  return isShown ? countOf(reps, 'rep') : undefined;
+}
+
+/** The round or interval whose work is on show, and how many the block has. */
+function turnOf({ block, round, interval, intervals }: Position, phase: Phase) {
+  if (block.format === 'amrap') return { turn: round, turns: block.repScheme?.length ?? 1 };
+  if (block.format === 'forTime') {
+    return { turn: Math.min(round, roundsToDo(block) - 1), turns: roundsToDo(block) };
+  }
+  return { turn: phase.kind === 'rest' ? interval + 1 : interval, turns: intervals };
+}
+
+function workOf(run: Run, position: Position, phase: Phase): Pick<ClockFace, 'items' | 'next'> {
+  const { block } = position;
+  const nextBlock = run.plan.blocks[phase.blockIndex + 1];
+  if (nextBlock && isBetweenBlocks(phase)) return { items: itemsOfRound(nextBlock, 0) };
+
+  const { turn, turns } = turnOf(position, phase);
+  const items = itemsOfRound(block, turn);
+  const turnsDiffer = block.rotate || block.repScheme;
+  if (turnsDiffer && turn + 1 < turns)
+    return { items, next: { items: itemsOfRound(block, turn + 1) } };
+  if (!nextBlock) return { items };
+  return {
+    items,
+    next: block.restAfterSec > 0 ? { restSec: block.restAfterSec } : { block: nextBlock },
+  };
+}
+
+function undoneBy({ tap, before, finishes }: Tally) {
+  return before && before.finishes !== finishes ? 'finishBlock' : tap?.type;
+}
+
+export function clockFace(run: Run, atMs: number): ClockFace {
+  const { state, blockIndex, phase, round, reps } = readClock(run, atMs);
+  const { tally } = replayOf(run, atMs);
+  const { blocks } = run.plan;
+  const block = blocks[blockIndex];
+  if (!block) throw new RangeError('A plan needs at least one block.');
+
+  const intervals = tally.phases.filter(
+    (other) => other.blockIndex === blockIndex && other.kind === 'work',
+  ).length;
+  const interval = isBetweenBlocks(phase) ? intervals - 1 : (phase.interval ?? 0);
+  const position = { block, round, reps, interval, intervals };
+  return {
+    state,
+    blockIndex,
+    phase,
+    blockLabel: blocks.length > 1 ? `Block ${blockIndex + 1} of ${blocks.length}` : undefined,
+    progress: progressByFormat[block.format](position),
+    repsLabel: repsLabelOf(position),
+    ...workOf(run, position, phase),
+    taps: isOver({ state }) ? [] : tapsCounted(block, phase),
+    isLastRound: block.format === 'forTime' && round + 1 >= roundsToDo(block),
+    undoes: undoneBy(tally),
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  limits,
+  repsPerRound,
+  scoreKindOf,
+  type Block,
+  type LogEntry,
+  type Run,
+} from '@workout-timer/catalog';
+import { countAt, readClock, runEndMs } from './read-clock';
+import { replayOf } from './replay';
+import type { Count } from './tally';
+
+export type RunScore = Pick<LogEntry, 'scoreTimeSec' | 'scoreRounds' | 'scoreReps'> &
+  Required<Pick<LogEntry, 'durationSec' | 'splitsSec' | 'partial'>>;
+
+const within = (value: number, { min, max }: { min: number; max: number }) =>
+  Math.min(max, Math.max(min, value));
+
+/** Reps left over from several AMRAPs add up to rounds, if a round is the same size in all. */
+function carried(blocks: readonly Block[], { rounds, reps }: Count): Count {
+  const [size, ...otherSizes] = blocks.map((block) =>
+    block.format === 'amrap' && !block.repScheme ? repsPerRound(block) : 0,
+  );
+  if (!size || otherSizes.some((other) => other !== size)) return { rounds, reps };
+  return { rounds: rounds + Math.floor(reps / size), reps: Math.floor(reps % size) };
+}
+
+function totalCount(run: Run, trackMs: number): Count {
+  const { tally } = replayOf(run);
+  const total = { rounds: 0, reps: 0 };
+  for (const [index, block] of run.plan.blocks.entries()) {
+    const { rounds, reps } = countAt(tally, block, index, trackMs);
+    // A block that is scored in reps (a Tabata, Lynne, Nicole) brings no rounds.
+    if (scoreKindOf({ blocks: [block] }) !== 'reps') total.rounds += rounds;
+    total.reps += reps;
+  }
+  return total;
+}
+
+function scoreFields(run: Run, trackMs: number, durationSec: number) {
+  const kind = scoreKindOf(run.plan);
+  if (kind === 'time') return { scoreTimeSec: within(durationSec, limits.timeSec) };
+  const total = totalCount(run, trackMs);
+  const { rounds, reps } = kind === 'roundsReps' ? carried(run.plan.blocks, total) : total;
+  return { scoreRounds: within(rounds, limits.count), scoreReps: within(reps, limits.count) };
+}
+
+/** The result of a run at its end. One that cannot end by itself is scored as of its last tap. */
+export function scoreOfRun(run: Run): RunScore {
+  const atMs = runEndMs(run) === undefined ? (run.events.at(-1)?.atMs ?? 0) : Number.MAX_VALUE;
+  const { state, elapsedMs, trackMs } = readClock(run, atMs);
+  // Whole seconds, rounded down, as the digits showed them.
+  const durationSec = Math.floor(elapsedMs / 1000);
+  return {
+    ...scoreFields(run, trackMs, durationSec),
+    durationSec,
+    splitsSec: replayOf(run).tally.splitsMs.map((ms) => Math.floor(ms / 1000 - run.countInSec)),
+    partial: state !== 'finished',
+  };
+}
