@@ -41,7 +41,7 @@ export const ballsSledsAndCarries: readonly MovementFacts[] = [
     bodyParts: ['legs', 'glutes'],
     equipment: ['sled'],
     implement: 'sled',
-    loadRx: { novice: 80, intermediate: 125, advanced: 152 },
+    loadRx: { novice: 100, intermediate: 125, advanced: 152 },
     cues: [
       'Lean in until you make one line from head to heel.',
       'Take short, steady steps off the balls of your feet.',
@@ -57,7 +57,7 @@ export const ballsSledsAndCarries: readonly MovementFacts[] = [
     bodyParts: ['back', 'arms'],
     equipment: ['sled', 'sled-rope'],
     implement: 'sled',
-    loadRx: { novice: 55, intermediate: 85, advanced: 103 },
+    loadRx: { novice: 70, intermediate: 90, advanced: 103 },
     cues: [
       'Take the slack out of the rope first.',
       'Sit back and let your legs and hips start each pull.',
