@@ -1,1 +1,8 @@
+export { BackupError } from './backup-error';
+export { toCsv, writeCsv } from './csv';
+export type { AthleteData } from './format';
+export * from './plan-import';
+export { checkBackupSize } from './read-backup';
+export { finish, type Job, type Write } from './slices';
 export * from './unreadable';
+export * from './write-backup';
