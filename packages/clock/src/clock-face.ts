@@ -1,15 +1,15 @@
 import {
+  blockHeading,
   countOf,
   hasMaxReps,
   itemsOfRound,
   type Block,
   type BlockFormat,
-  type ClockEvent,
   type Item,
   type Run,
 } from '@workout-timer/catalog';
 import { isBetweenBlocks, type Phase } from './phases';
-import { isOver, readClock, type ClockReading } from './read-clock';
+import { countsDown, isOver, readClock, type ClockReading } from './read-clock';
 import { replayOf } from './replay';
 import { roundsToDo, tapsCounted, type CountingTap, type Tally } from './tally';
 
@@ -23,14 +23,17 @@ export type ClockFace = Pick<ClockReading, 'state' | 'blockIndex' | 'phase'> & {
   repsLabel?: string;
   /** What to do now or, in the count-in and in a rest, what is about to start. */
   items: Item[];
+  /** Heads `items` while they are still to come: "Up next: AMRAP 3 min". */
+  upNext?: string;
   /** What follows `items`: another station or rung, a rest, or another block. */
   next?: { items: Item[] } | { restSec: number } | { block: Block };
+  countsDown: boolean;
   /** The counting taps that do something now. */
   taps: readonly CountingTap[];
   /** The next +1 Round finishes a For Time block. */
   isLastRound: boolean;
   /** What Undo would take back. A last round's tap is given as the Finish that it was. */
-  undoes?: ClockEvent['type'];
+  undoes?: CountingTap | 'end';
 };
 
 type Position = { block: Block; round: number; reps: number; interval: number; intervals: number };
@@ -83,6 +86,13 @@ function workOf(run: Run, position: Position, phase: Phase): Pick<ClockFace, 'it
   };
 }
 
+function upNextOf({ plan }: Run, phase: Phase) {
+  if (phase.kind === 'work') return undefined;
+  if (phase.interval !== undefined) return 'Up next';
+  const block = plan.blocks[phase.kind === 'countIn' ? 0 : phase.blockIndex + 1];
+  return block && `Up next: ${blockHeading(block)}`;
+}
+
 function undoneBy({ tap, before, finishes }: Tally) {
   return before && before.finishes !== finishes ? 'finishBlock' : tap?.type;
 }
@@ -107,6 +117,8 @@ export function clockFace(run: Run, atMs: number): ClockFace {
     progress: progressByFormat[block.format](position),
     repsLabel: repsLabelOf(position),
     ...workOf(run, position, phase),
+    upNext: upNextOf(run, phase),
+    countsDown: !isOver({ state }) && countsDown(block, phase),
     taps: isOver({ state }) ? [] : tapsCounted(block, phase),
     isLastRound: block.format === 'forTime' && round + 1 >= roundsToDo(block),
     undoes: undoneBy(tally),

@@ -36,8 +36,11 @@ export function countAt(tally: Tally, block: Block, blockIndex: number, trackMs:
   return { ...count, rounds: completed.length };
 }
 
+export const countsDown = (block: Block, phase: Phase): boolean =>
+  phase.kind !== 'work' || block.format !== 'forTime';
+
 function digitsOf(run: Run, block: Block, phase: Phase, trackMs: number) {
-  if (phase.kind !== 'work' || block.format !== 'forTime') {
+  if (countsDown(block, phase)) {
     const leftMs = phase.endMs - trackMs;
     return { shownSec: Math.ceil(leftMs / 1000), changesInMs: leftMs % 1000 || 1000 };
   }

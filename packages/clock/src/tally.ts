@@ -3,12 +3,12 @@ import {
   repsPerRound,
   type Block,
   type BlockFormat,
-  type ClockEvent,
   type Run,
 } from '@workout-timer/catalog';
 import { layOutPhases, type Finishes, type Phase } from './phases';
 
 export type CountingTap = 'round' | 'rep' | 'finishBlock';
+type Tap = { type: CountingTap; atMs: number };
 export type Count = { rounds: number; reps: number };
 
 /** What the athlete's taps add up to. Never changed in place, so Undo is a step back to `before`. */
@@ -20,9 +20,9 @@ export type Tally = {
   /** Track time at the end of each round. */
   splitsMs: readonly number[];
   /** The latest +1 Round or Finish that counted, to tell a double tap by. */
-  lastBigTap?: ClockEvent;
+  lastBigTap?: Tap;
   /** The tap that made this tally, and the tally that it was made from. */
-  tap?: ClockEvent;
+  tap?: Tap | { type: 'end'; atMs: number };
   before?: Tally;
 };
 
@@ -68,10 +68,8 @@ function countAfter(block: Block, { rounds, reps }: Count, tap: CountingTap): Co
   return { rounds, reps: reps + 1 };
 }
 
-const isDoubleTap = ({ lastBigTap }: Tally, { type, atMs }: ClockEvent) =>
+const isDoubleTap = ({ lastBigTap }: Tally, { type, atMs }: Tap) =>
   lastBigTap?.type === type && atMs - lastBigTap.atMs <= DOUBLE_TAP_MS;
-
-type Tap = { type: CountingTap; atMs: number };
 
 /** The tally after a tap made during `phase`; the same tally if the tap counts for nothing. */
 export function countTap(run: Run, tally: Tally, tap: Tap, phase: Phase, trackMs: number): Tally {
