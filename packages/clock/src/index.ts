@@ -12,3 +12,4 @@ export { phasesOf, recordTap } from './replay';
 export { scoreOfRun, type RunScore } from './score-of-run';
 export { advanceTime, timeAfterRestart, type DeviceTime, type RunTime } from './timekeeping';
 export type { ClockEvent, Run } from '@workout-timer/catalog';
+export * from './track';

@@ -1,0 +1,3 @@
+export { renderTrack } from './render';
+export { cueSoundMs } from './sounds';
+export type { WavPart } from './wav';
