@@ -11,3 +11,9 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-audio', () => require('../../packages/app-core/features/cues/test/fake-audio'));
+jest.mock('expo-widgets', () => require('@/src/features/live-status/test/fake-widgets'));
+jest.mock('expo-notifications', () =>
+  require('@/src/features/live-status/test/fake-notifications'),
+);
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
