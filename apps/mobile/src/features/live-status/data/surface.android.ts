@@ -1,0 +1,68 @@
+import { AppState } from 'react-native';
+import notifee, {
+  AndroidCategory,
+  AndroidForegroundServiceType,
+  AndroidVisibility,
+} from 'react-native-notify-kit';
+import type { LiveStatus, LiveSurface } from '../domain/live-status';
+import { withFallback } from '../domain/with-fallback';
+import { askToNotify, CHANNEL_ID, createChannel, plainNotification } from './notifications';
+
+const NOTIFICATION_ID = 'workout-clock';
+
+let serviceRunning = false;
+let endServiceTask: (() => void) | undefined;
+
+// While this task is open, Android keeps playing the cue track and running JavaScript's timers.
+notifee.registerForegroundService(async () => {
+  if (serviceRunning) await new Promise<void>((resolve) => (endServiceTask = resolve));
+});
+// A press only opens the app, but the library warns unless it has a handler.
+notifee.onBackgroundEvent(async () => {});
+
+const display = ({ title, label, phase, pausedAt }: LiveStatus) =>
+  notifee.displayNotification({
+    id: NOTIFICATION_ID,
+    title,
+    body: pausedAt ? `${label} · ${pausedAt}` : label,
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: 'notification_icon',
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK],
+      category: AndroidCategory.PROGRESS,
+      visibility: AndroidVisibility.PUBLIC,
+      ongoing: true,
+      onlyAlertOnce: true,
+      autoCancel: false,
+      pressAction: { id: 'default' },
+      showChronometer: !pausedAt,
+      chronometerDirection: phase.toMs ? 'down' : 'up',
+      timestamp: phase.toMs ?? phase.fromMs,
+    },
+  });
+
+const chronometer: LiveSurface = {
+  async show(status) {
+    if (!serviceRunning) {
+      await createChannel();
+      if (AppState.currentState !== 'active') {
+        throw new Error('Android starts a foreground service only for an app that is in view.');
+      }
+      serviceRunning = true;
+    }
+    await display(status);
+    // Only now, because the prompt takes the app out of view. The service runs whatever the answer.
+    askToNotify();
+  },
+  async clear() {
+    if (serviceRunning) {
+      serviceRunning = false;
+      endServiceTask?.();
+      await notifee.stopForegroundService();
+    }
+    await notifee.cancelNotification(NOTIFICATION_ID);
+  },
+};
+
+export const surface = withFallback(chronometer, plainNotification);
