@@ -33,3 +33,15 @@ export const repsPerRound = (block: Block, roundIndex = 0): number =>
   );
 
 export const hasMaxReps = (block: Block): boolean => block.items.some((item) => item.maxReps);
+
+/** Surplus reps make rounds, where every block is an AMRAP whose rounds are the same size. */
+export function carryReps(
+  blocks: readonly Block[],
+  { rounds, reps }: { rounds: number; reps: number },
+) {
+  const [size, ...otherSizes] = blocks.map((block) =>
+    block.format === 'amrap' && !block.repScheme && !hasMaxReps(block) ? repsPerRound(block) : 0,
+  );
+  if (!size || otherSizes.some((other) => other !== size)) return { rounds, reps };
+  return { rounds: rounds + Math.floor(reps / size), reps: Math.floor(reps % size) };
+}

@@ -1,11 +1,4 @@
-import {
-  limits,
-  repsPerRound,
-  scoreKindOf,
-  type Block,
-  type LogEntry,
-  type Run,
-} from '@workout-timer/catalog';
+import { carryReps, limits, scoreKindOf, type LogEntry, type Run } from '@workout-timer/catalog';
 import { countAt, readClock, runEndMs } from './read-clock';
 import { replayOf } from './replay';
 import type { Count } from './tally';
@@ -15,15 +8,6 @@ export type RunScore = Pick<LogEntry, 'scoreTimeSec' | 'scoreRounds' | 'scoreRep
 
 const within = (value: number, { min, max }: { min: number; max: number }) =>
   Math.min(max, Math.max(min, value));
-
-/** Reps left over from several AMRAPs add up to rounds, if a round is the same size in all. */
-function carried(blocks: readonly Block[], { rounds, reps }: Count): Count {
-  const [size, ...otherSizes] = blocks.map((block) =>
-    block.format === 'amrap' && !block.repScheme ? repsPerRound(block) : 0,
-  );
-  if (!size || otherSizes.some((other) => other !== size)) return { rounds, reps };
-  return { rounds: rounds + Math.floor(reps / size), reps: Math.floor(reps % size) };
-}
 
 function totalCount(run: Run, trackMs: number): Count {
   const { tally } = replayOf(run);
@@ -41,7 +25,7 @@ function scoreFields(run: Run, trackMs: number, durationSec: number) {
   const kind = scoreKindOf(run.plan);
   if (kind === 'time') return { scoreTimeSec: within(durationSec, limits.timeSec) };
   const total = totalCount(run, trackMs);
-  const { rounds, reps } = kind === 'roundsReps' ? carried(run.plan.blocks, total) : total;
+  const { rounds, reps } = kind === 'roundsReps' ? carryReps(run.plan.blocks, total) : total;
   return { scoreRounds: within(rounds, limits.count), scoreReps: within(reps, limits.count) };
 }
 
