@@ -1,3 +1,3 @@
 export * from './apply-to-log';
 export * from './merge-profile';
-export { mergeRecord, nextStamp, type Stamped } from './merge-record';
+export { compareContent, mergeRecord, nextStamp, type Stamped } from './merge-record';

@@ -1,9 +1,10 @@
 import { createStore, get, keys, update } from 'idb-keyval';
 import type { KeyValueStore } from '../domain/key-value-store';
+import { storageName } from './storage-name';
 
 // AsyncStorage would use localStorage here, which holds only about 6,800 entries.
-const store = createStore('workout-timer', 'values');
-const tabs = new BroadcastChannel('workout-timer/writes');
+const store = createStore(storageName, 'values');
+const tabs = new BroadcastChannel(`${storageName}/writes`);
 
 export const keyValue: KeyValueStore = {
   keys: () => keys<string>(store),

@@ -1,17 +1,12 @@
 import type * as v from 'valibot';
+import { createQueue } from '../../../lib/queue';
 import { StorageError } from '../domain/storage-error';
 import { checkStored, pack, unpack, type StoredRecords } from '../domain/stored-value';
 import { keyValue } from './key-value';
 import { unreadableReport } from './unreadable-report';
 
-let lastJob: Promise<unknown> = Promise.resolve();
-
 /** The one queue. Reads join it too, so a read sees every write that was asked for before it. */
-function enqueue<T>(job: () => Promise<T>): Promise<T> {
-  const result = lastJob.then(job);
-  lastJob = result.catch(() => undefined);
-  return result;
-}
+const enqueue = createQueue();
 
 export const storedKeys = () => enqueue(() => keyValue.keys());
 

@@ -16,7 +16,7 @@ const storedSchema = v.object({
  */
 export type StoredRecords = readonly unknown[];
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
