@@ -1,9 +1,6 @@
-import { Screen } from '@/src/components/screen';
+import { Paywall } from '@/src/features/billing/ui/paywall';
+import type { ScreenProps } from '@/src/lib/routes';
 
-export function PaywallScreen() {
-  return (
-    <Screen title="Paywall">
-      {null}
-    </Screen>
-  );
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  return <Paywall onClosed={() => navigation.goBack()} />;
 }
