@@ -1,12 +1,43 @@
 import { AppProviders } from '@workout-timer/app-core/components/app-providers';
+import { Button } from '@workout-timer/app-core/components/button';
+import { EmptyState } from '@workout-timer/app-core/components/empty-state';
+import { useStoredProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { StatusBar } from 'expo-status-bar';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { View } from 'react-native';
+import { HingeProvider } from '@/src/features/posture/hooks/use-posture';
 import { Navigation } from './navigation/navigation';
+import { Stack } from './navigation/stack';
 
 export function Root() {
   return (
     <AppProviders>
       <StatusBar style="auto" />
-      <Navigation />
+      <HingeProvider>
+        <App />
+      </HingeProvider>
     </AppProviders>
+  );
+}
+
+function App() {
+  const { data: profile, error, refetch } = useStoredProfile();
+
+  if (profile === undefined) {
+    return (
+      error && (
+        <View className="flex-1 justify-center">
+          <EmptyState icon={HardDrive} title="Your data could not be opened" hint={error.message}>
+            <Button label="Try again" onPress={() => void refetch()} />
+          </EmptyState>
+        </View>
+      )
+    );
+  }
+
+  return (
+    <Navigation>
+      <Stack onboarded={profile !== null} />
+    </Navigation>
   );
 }

@@ -11,8 +11,9 @@ const variants = {
   overline: 'font-semibold text-xs uppercase tracking-wider',
   tag: 'font-semibold text-xs',
   tab: 'font-semibold text-[11px]',
-  /** Bold with no size of its own: the caller gives one. */
+  // These two have no size of their own: the caller gives one.
   display: 'font-bold',
+  plain: 'font-normal',
 };
 
 type Props = TextProps & {
