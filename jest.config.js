@@ -18,7 +18,10 @@ const project = (os) => ({
   testEnvironment: '<rootDir>/test/jest/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest/native-modules.js', '<rootDir>/test/seed-properties.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/jest/native-modules.js',
+    '<rootDir>/test/seed-properties.ts',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/apps/mobile/$1',
     '^lucide-react-native/icons/(.*)$':

@@ -5,7 +5,10 @@ type Props = ViewProps & { title?: string; hint?: string };
 
 export function Card({ title, hint, className, children, ...rest }: Props) {
   return (
-    <View className={`gap-3 rounded-2xl border border-line bg-card p-4 ${className ?? ''}`} {...rest}>
+    <View
+      className={`gap-3 rounded-2xl border border-line bg-card p-4 ${className ?? ''}`}
+      {...rest}
+    >
       {title !== undefined && (
         <View className="gap-0.5">
           <Text variant="strong" role="heading" aria-level={2}>

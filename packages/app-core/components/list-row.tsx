@@ -25,7 +25,9 @@ export function ListRow({ title, subtitle, strip, children, trailing, className,
       className={`min-h-14 flex-row items-center gap-3 rounded-2xl border border-line bg-card px-3 py-2.5 active:opacity-60 ${className ?? ''}`}
       {...rest}
     >
-      {strip && <View className="h-8 w-1 rounded-full" style={{ backgroundColor: colors[strip] }} />}
+      {strip && (
+        <View className="h-8 w-1 rounded-full" style={{ backgroundColor: colors[strip] }} />
+      )}
       <View className="flex-1 gap-1">
         <Text variant="strong">{title}</Text>
         {subtitle !== undefined && (

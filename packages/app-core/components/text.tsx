@@ -23,7 +23,14 @@ type Props = TextProps & {
   tabular?: boolean;
 };
 
-export function Text({ variant = 'body', tone = 'ink', tabular, className, style, ...rest }: Props) {
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  tabular,
+  className,
+  style,
+  ...rest
+}: Props) {
   const color = useColors()[tone];
   return (
     <NativeText

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function BenchmarkScreen() {
-  return (
-    <Screen title="Benchmark">
-      {null}
-    </Screen>
-  );
+  return <Screen title="Benchmark">{null}</Screen>;
 }

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function ClockScreen() {
-  return (
-    <Screen title="Clock">
-      {null}
-    </Screen>
-  );
+  return <Screen title="Clock">{null}</Screen>;
 }

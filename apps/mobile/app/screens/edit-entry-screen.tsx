@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function EditEntryScreen() {
-  return (
-    <Screen title="EditEntry">
-      {null}
-    </Screen>
-  );
+  return <Screen title="EditEntry">{null}</Screen>;
 }

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function EntryScreen() {
-  return (
-    <Screen title="Entry">
-      {null}
-    </Screen>
-  );
+  return <Screen title="Entry">{null}</Screen>;
 }

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function MovementScreen() {
-  return (
-    <Screen title="Movement">
-      {null}
-    </Screen>
-  );
+  return <Screen title="Movement">{null}</Screen>;
 }

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function SavedPlansScreen() {
-  return (
-    <Screen title="SavedPlans">
-      {null}
-    </Screen>
-  );
+  return <Screen title="SavedPlans">{null}</Screen>;
 }

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function ScoreScreen() {
-  return (
-    <Screen title="Score">
-      {null}
-    </Screen>
-  );
+  return <Screen title="Score">{null}</Screen>;
 }

@@ -1,9 +1,5 @@
 import { Screen } from '@/src/components/screen';
 
 export function ShareCardScreen() {
-  return (
-    <Screen title="ShareCard">
-      {null}
-    </Screen>
-  );
+  return <Screen title="ShareCard">{null}</Screen>;
 }

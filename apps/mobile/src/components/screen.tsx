@@ -19,7 +19,14 @@ type Props = {
   children: ReactNode;
 };
 
-export function Screen({ title, kind = 'pushed', actions, footer, scroll = true, children }: Props) {
+export function Screen({
+  title,
+  kind = 'pushed',
+  actions,
+  footer,
+  scroll = true,
+  children,
+}: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };

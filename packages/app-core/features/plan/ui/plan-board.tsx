@@ -48,7 +48,8 @@ export function PlanBoard({ plan, options, size = 'phone', noteFor, wrapLine }: 
             <View
               className="w-1 rounded-full"
               style={{
-                backgroundColor: colors[formatTones[plan.blocks[blockIndex]?.format ?? plan.format]],
+                backgroundColor:
+                  colors[formatTones[plan.blocks[blockIndex]?.format ?? plan.format]],
               }}
             />
             <View className={wrapLine ? 'flex-1' : 'flex-1 gap-1'}>

@@ -14,7 +14,10 @@ export function KitFields({ control }: { control: Control<AthleteChoices> }) {
   const { field: held } = useController({ control, name: 'skills' });
   return (
     <>
-      <Card title="Equipment" hint="Tick what you can use. With nothing ticked you train bodyweight.">
+      <Card
+        title="Equipment"
+        hint="Tick what you can use. With nothing ticked you train bodyweight."
+      >
         <View className="flex-row flex-wrap gap-2">
           <Chip label="Tick all" onPress={() => kit.onChange(everything)} />
           <Chip label="Clear" onPress={() => kit.onChange([])} />
