@@ -1,4 +1,4 @@
-import { limits, repsPerRound, type Block, type LogEntry } from '@workout-timer/catalog';
+import { carryReps, limits, type Block, type LogEntry } from '@workout-timer/catalog';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
@@ -6,19 +6,15 @@ import { localDayOf } from '../stats/days';
 
 /** Athletes count a part of a run or a hold in different ways, so only plain reps can be carried. */
 const countsPlainReps = (block: Block): boolean =>
-  block.format === 'amrap' &&
-  block.items.every(({ unit, amount }) => amount > 0 && (unit === 'reps' || unit === 'calories'));
+  block.items.every(({ unit }) => unit === 'reps' || unit === 'calories');
 
 /** With 30 reps to a round, 5 + 40 is 6 + 10. PRs compare rounds first, so it must be stored so. */
 export function carrySurplusReps(entry: LogEntry): LogEntry {
-  const [block, ...others] = entry.planSnapshot.blocks;
-  if (!block || others.length > 0 || !countsPlainReps(block)) return entry;
-  let { scoreRounds = 0, scoreReps = 0 } = entry;
-  while (scoreReps >= repsPerRound(block, scoreRounds) && scoreRounds < limits.count.max) {
-    scoreReps -= repsPerRound(block, scoreRounds);
-    scoreRounds += 1;
-  }
-  return { ...entry, scoreRounds, scoreReps };
+  const { planSnapshot, scoreRounds, scoreReps = 0 } = entry;
+  if (scoreRounds === undefined || !planSnapshot.blocks.every(countsPlainReps)) return entry;
+  const { rounds, reps } = carryReps(planSnapshot.blocks, { rounds: scoreRounds, reps: scoreReps });
+  const isCarried = rounds > scoreRounds && rounds <= limits.count.max;
+  return isCarried ? { ...entry, scoreRounds: rounds, scoreReps: reps } : entry;
 }
 
 /** `completedAt` moves with the day, because it orders the log and decides which result came first. */
