@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioMode } from 'expo-audio';
 import { attempt } from '../../../lib/attempt';
-import type { OpenPlayback } from '../domain/playback';
+import type { OpenPlayback, Playback, PlaybackEvent, StoredWav } from '../domain/playback';
 import { storeWav } from './wav-store';
 
 // Always all three: a field that is left out goes back to its default, and Android's default
@@ -15,6 +15,15 @@ export const openPlayback: OpenPlayback = async (parts, onEvent) => {
   // Before every sound rather than once, because a video player rewrites the same audio session.
   await setAudioModeAsync(OVER_THE_MUSIC);
   const wav = await storeWav(parts);
+  try {
+    return playbackOf(wav, onEvent);
+  } catch (error) {
+    wav.remove();
+    throw error;
+  }
+};
+
+function playbackOf(wav: StoredWav, onEvent: (event: PlaybackEvent) => void): Playback {
   const player = createAudioPlayer({ uri: wav.uri }, { keepAudioSessionActive: true });
   const subscription = player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
     if (error) onEvent('broke');
@@ -38,4 +47,4 @@ export const openPlayback: OpenPlayback = async (parts, onEvent) => {
       void attempt(wav.remove);
     },
   };
-};
+}

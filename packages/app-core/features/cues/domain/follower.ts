@@ -24,7 +24,7 @@ export class Follower {
   private released = false;
   private silentChecks = 0;
   private seeking = false;
-  private lastMove?: { kind: keyof Latency; atMs: number };
+  private lastMove?: { kind: keyof Latency; atMs: number; aheadMs: number };
 
   constructor(
     private readonly cues: readonly TrackCue[],
@@ -120,8 +120,8 @@ export class Follower {
   private learnLatency(lateMs: number) {
     const { latency } = this.options;
     if (this.lastMove && Math.abs(lateMs) < LOST_MS) {
-      const { kind } = this.lastMove;
-      latency[kind] = Math.min(Math.max(latency[kind] + lateMs, 0), LOST_MS);
+      const { kind, aheadMs } = this.lastMove;
+      latency[kind] = Math.min(Math.max(aheadMs + lateMs, 0), LOST_MS);
     }
     this.lastMove = undefined;
   }
@@ -129,7 +129,7 @@ export class Follower {
   private async move(playback: Playback, kind: keyof Latency) {
     const { clock, latency } = this.options;
     const atMs = clock().trackMs;
-    this.lastMove = { kind, atMs };
+    this.lastMove = { kind, atMs, aheadMs: latency[kind] };
     this.seeking = true;
     try {
       await playback.seek(Math.max(0, atMs + latency[kind] - this.fromMs));

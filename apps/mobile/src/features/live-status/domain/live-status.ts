@@ -1,3 +1,4 @@
+import { phaseLooks } from '@workout-timer/app-core/features/run/domain/phase-look';
 import { formatDuration, planTitle, type Run } from '@workout-timer/catalog';
 import { clockFace, isOver, phasesOf, readClock, runEndMs, type Phase } from '@workout-timer/clock';
 
@@ -26,8 +27,6 @@ export type LiveSurface = {
   clear: () => Promise<void>;
 };
 
-const words: Record<Phase['kind'], string> = { countIn: 'Get ready', work: 'Work', rest: 'Rest' };
-
 /** The status `atMs` into the run, when the wall clock reads `wallMs`; null once the run is over. */
 export function liveStatusOf(run: Run, atMs: number, wallMs: number): LiveStatus | null {
   const reading = readClock(run, atMs);
@@ -39,7 +38,7 @@ export function liveStatusOf(run: Run, atMs: number, wallMs: number): LiveStatus
   const wallAt = (ms: number) => Math.round(wallMs + ms - trackMs);
   const countedUpMs = shownSec * 1000 + (paused ? 0 : 1000 - changesInMs);
   const endMs = runEndMs(run);
-  const word = paused ? 'Paused' : words[phase.kind];
+  const { word } = phaseLooks[reading.state];
 
   return {
     title: planTitle(run.plan),
@@ -60,6 +59,7 @@ export function liveStatusOf(run: Run, atMs: number, wallMs: number): LiveStatus
 
 function labelAfter(phase: Phase, phases: readonly Phase[]): string {
   const [next, afterNext] = phases.filter(({ startMs }) => startMs >= phase.endMs);
-  if (!next) return 'Finished';
-  return afterNext ? 'Under way' : words[next.kind];
+  if (!next) return phaseLooks.finished.word;
+  // No run ends on a rest, so a phase with none after it is work.
+  return afterNext ? 'Under way' : phaseLooks.running.word;
 }
