@@ -6,7 +6,16 @@ import type { Evidence, LoggedWorkout, ReferenceRow } from './evidence';
 import { priorPaces, priorPacing } from './priors';
 
 /** How far each kind of figure is expected to stray, as a log ratio. Smaller counts for more. */
-const SPREAD = { pace: 0.2, shared: 0.3, workout: 0.14, measured: 0.07, guide: 0.14 };
+const SPREAD = {
+  /** A movement from its prior, after what its whole pattern shares. */
+  pace: 0.17,
+  pattern: 0.2,
+  shared: 0.3,
+  athlete: 0.05,
+  workout: 0.14,
+  measured: 0.07,
+  guide: 0.14,
+};
 /** Past this miss, a measured reference is held much more firmly, since it must stay within 10%. */
 const FIRM = { from: 0.07, spread: 0.008 };
 /** The logged athlete's time as a share of an intermediate's, before fitting. */
@@ -41,24 +50,32 @@ function referenceResiduals(model: PaceModel, row: ReferenceRow): number[] {
   });
 }
 
-const pacedIds = movements.filter(({ unit }) => unit !== 'seconds').map(({ id }) => id);
-const SHARED_COUNT = 5;
+const paced = movements.filter(({ unit }) => unit !== 'seconds');
 
-/** Each parameter is a log ratio to its prior, in units of its spread. */
+/** The solver's parameters. Each is a log ratio to its prior, in units of its spread. */
+const parameterNames = [
+  'athlete',
+  ...Object.keys(priorPacing),
+  ...new Set(paced.map(({ pattern }) => pattern)),
+  ...paced.map(({ id }) => id),
+];
+const parameterIndex = new Map(parameterNames.map((name, index) => [name, index]));
+
 function fitOf(parameters: readonly number[], fixed: Partial<typeof pacing>): Fit {
-  const shared = (index: number) => Math.exp((parameters[index] ?? 0) * SPREAD.shared);
+  const ratio = (name: string, spread: number) =>
+    Math.exp((parameters[parameterIndex.get(name) ?? -1] ?? 0) * spread);
   const paces: Record<string, number> = { ...priorPaces };
-  pacedIds.forEach((id, index) => {
-    paces[id] = (paces[id] ?? 1) * Math.exp((parameters[SHARED_COUNT + index] ?? 0) * SPREAD.pace);
-  });
+  for (const { id, pattern } of paced) {
+    paces[id] = (paces[id] ?? 1) * ratio(pattern, SPREAD.pattern) * ratio(id, SPREAD.pace);
+  }
   return {
     paces,
-    athleteFactor: PRIOR_ATHLETE_FACTOR * shared(0),
+    athleteFactor: PRIOR_ATHLETE_FACTOR * ratio('athlete', SPREAD.athlete),
     pacing: {
-      loadShare: Math.min(1, priorPacing.loadShare * shared(1)),
-      loadPower: priorPacing.loadPower * shared(2),
-      fatiguePower: 1 + (priorPacing.fatiguePower - 1) * shared(3),
-      maxSetReps: priorPacing.maxSetReps * shared(4),
+      loadShare: Math.min(1, priorPacing.loadShare * ratio('loadShare', SPREAD.shared)),
+      loadPower: priorPacing.loadPower * ratio('loadPower', SPREAD.shared),
+      fatiguePower: 1 + (priorPacing.fatiguePower - 1) * ratio('fatiguePower', SPREAD.shared),
+      maxSetReps: priorPacing.maxSetReps * ratio('maxSetReps', SPREAD.shared),
       ...fixed,
     },
   };
@@ -79,7 +96,7 @@ export function fitPaces(
     ];
   }
 
-  const initialValues = new Array<number>(SHARED_COUNT + pacedIds.length).fill(0);
+  const initialValues = parameterNames.map(() => 0);
   const indexes = residuals(initialValues).map((_, index) => index);
   const { parameterValues } = levenbergMarquardt(
     { x: indexes, y: indexes.map(() => 0) },
