@@ -1,5 +1,7 @@
-import { Screen } from '@/src/components/screen';
+import { EntryEditor } from '@/src/features/log/ui/entry-editor';
+import { WithEntry } from '@/src/features/log/ui/with-entry';
+import type { ScreenProps } from '@/src/lib/routes';
 
-export function EditEntryScreen() {
-  return <Screen title="EditEntry">{null}</Screen>;
+export function EditEntryScreen({ route }: ScreenProps<'EditEntry'>) {
+  return <WithEntry {...route.params}>{(entry) => <EntryEditor entry={entry} />}</WithEntry>;
 }

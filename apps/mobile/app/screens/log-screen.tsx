@@ -1,9 +1,10 @@
 import { Screen } from '@/src/components/screen';
+import { LogList } from '@/src/features/log/ui/log-list';
 
 export function LogScreen() {
   return (
-    <Screen title="Log" kind="tab">
-      {null}
+    <Screen title="Log" kind="tab" scroll={false}>
+      <LogList />
     </Screen>
   );
 }
