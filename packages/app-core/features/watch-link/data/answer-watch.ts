@@ -1,0 +1,29 @@
+import type { Entitlement, LogEntry } from '@workout-timer/catalog';
+import { mergeIncoming, profileRecords } from '../../sync/data/local-records';
+import { listenFor, requestSchema, type Link, type Reply, type Request } from '../domain/messages';
+
+type Phone = {
+  readEntitlement: () => Promise<Entitlement | null>;
+  onResult: (entry: LogEntry) => void;
+};
+
+/** The phone's side. It takes results after a lapse too: they were earned, and exist nowhere else. */
+export function answerWatch(link: Link, { readEntitlement, onResult }: Phone): () => void {
+  async function answer(request: Request) {
+    if (request.ask === 'push') {
+      const [stored] = await mergeIncoming([request.record]);
+      // It was set aside. With no reply the watch keeps it, for a version that can read it.
+      if (!stored) return;
+      if (stored.kind === 'entry') onResult(stored.value);
+    }
+    const reply: Reply = {
+      replyTo: request.id,
+      records: await profileRecords(),
+      entitlement: await readEntitlement(),
+    };
+    link.send(JSON.stringify(reply));
+  }
+
+  // If storage fails there is no reply either, and the watch asks again.
+  return listenFor(link, requestSchema, (request) => void answer(request).catch(() => {}));
+}
