@@ -1,0 +1,161 @@
+import { limits, type Block } from '@workout-timer/catalog';
+import { expectedAmount, isWithinCaps, roundSec } from './allowance';
+import { hitsChosenPart, movementIdsOf, type Brief } from './brief';
+import { isLong } from './cast';
+import { estimateSec, itemSec, sumOf } from './estimate';
+import { countWhere } from './lists';
+import { isCyclic, type Move } from './move';
+import { BUDGET_TOLERANCE, emomWorkSec, MAX_MOVEMENT_SHARE, MAX_REST_SHARE } from './rules/numbers';
+import { raceRun, RUNNING_SHARE } from './rules/race';
+
+/** A sized plan, with the figures that a coach judges it by. */
+export type Draft = {
+  blocks: readonly Block[];
+  brief: Brief;
+  sec: number;
+  ids: readonly string[];
+  /** The share of the working time spent on what passes the test. */
+  shareOf: (test: (move: Move, standInFor?: string) => boolean) => number;
+};
+
+export function draftOf(blocks: readonly Block[], brief: Brief): Draft {
+  const { level, usable } = brief;
+  const work = blocks.flatMap((block) =>
+    block.items.map((item) => ({
+      item,
+      move: usable.get(item.movementId),
+      sec: itemSec(item, level, expectedAmount(block, item, level)),
+    })),
+  );
+  const workSec = sumOf(work, ({ sec }) => sec);
+  return {
+    blocks,
+    brief,
+    sec: estimateSec(blocks, level),
+    ids: movementIdsOf(blocks),
+    shareOf: (test) =>
+      sumOf(work, ({ item, move, sec }) => (move && test(move, item.standInFor) ? sec : 0)) /
+      workSec,
+  };
+}
+
+const missOf = ({ sec, brief }: Draft) => Math.abs(sec / brief.budgetSec - 1);
+
+/** The hard rules that choosing and sizing aim for but cannot promise. */
+export function isSound(draft: Draft): boolean {
+  const { blocks, brief, sec, ids } = draft;
+  const restSec = sumOf(blocks, (block) => block.restAfterSec);
+  return (
+    ids.length >= 2 &&
+    // A hair inside, so that no rounding of the minutes can tip it over.
+    missOf(draft) < BUDGET_TOLERANCE - 0.002 &&
+    restSec <= Math.min(sec, brief.budgetSec) * MAX_REST_SHARE &&
+    isWithinCaps(blocks, brief.level)
+  );
+}
+
+/** Each gives 0 for no complaint, and about 1 for one that a coach would act on. */
+type Fault = (draft: Draft) => number;
+
+const beyond = (value: number, low: number, high: number) => Math.max(0, low - value, value - high);
+
+const offBudget: Fault = (draft) => {
+  const isRaced = draft.blocks.some((block) => block.format === 'forTime');
+  return 2 * missOf(draft) + (isRaced && missOf(draft) > 0.045 ? 1.5 : 0);
+};
+
+const lopsidedRound: Fault = ({ blocks, brief: { level } }) =>
+  countWhere(blocks, (block) => {
+    const mostSec = roundSec(block, level) * MAX_MOVEMENT_SHARE;
+    return block.items.length > 1 && block.items.some((item) => itemSec(item, level) > mostSec);
+  });
+
+/** An EMOM that is mostly standing around. */
+const idleMinutes: Fault = ({ blocks, brief: { level } }) =>
+  sumOf(blocks, (block) => {
+    if (block.format !== 'emom') return 0;
+    const fullness = roundSec(block, level) / block.items.length / emomWorkSec[level];
+    return (4 * beyond(fullness, 0.65, Infinity)) / blocks.length;
+  });
+
+const oddSets: Fault = ({ blocks, brief }) =>
+  sumOf(blocks, ({ format, rounds, repScheme, items }) => {
+    if (repScheme || format === 'tabata') return 0;
+    const isDoneOnce = format === 'forTime' && rounds === 1;
+    const odd = countWhere(items, ({ movementId, amount }) => {
+      const [min, max] = brief.usable.get(movementId)?.set ?? [amount, amount];
+      return amount < min * 0.7 || (amount > max && !isDoneOnce);
+    });
+    return (0.4 * odd) / blocks.length;
+  });
+
+const shadowBoxing: Fault = ({ shareOf, brief }) =>
+  brief.picks.some(({ id }) => id === 'shadow-boxing')
+    ? 0
+    : 3 *
+      beyond(
+        shareOf(({ id }) => id === 'shadow-boxing'),
+        0,
+        0.2,
+      );
+
+const cyclicBalance: Fault = ({ shareOf, brief }) =>
+  isLong(brief) && brief.mode === 'spin' ? 6 * beyond(shareOf(isCyclic), 0.3, 0.52) : 0;
+
+const offTarget: Fault = ({ shareOf, brief }) => {
+  if (brief.mode !== 'bodyPart') return 0;
+  const share = shareOf((move) => hitsChosenPart(move, brief));
+  return share > 0.52 ? 0 : 1 + 4 * (0.52 - share);
+};
+
+const uninvited: Fault = ({ ids, brief: { picks } }) =>
+  picks.length < 2
+    ? 0
+    : (ids.length - picks.length) * (picks.length < limits.pickedMovements ? 0.2 : 0.3);
+
+const doneLately: Fault = ({ ids, brief }) =>
+  0.3 *
+  countWhere(ids, (id) => brief.recentIds.has(id) && !brief.picks.some((pick) => pick.id === id));
+
+const workOf = (blocks: readonly Block[]) =>
+  blocks
+    .map(({ format, items }) => format + items.map((item) => item.movementId + item.amount))
+    .join();
+
+const tooLikePrevious: Fault = ({ blocks, ids, brief: { request, previousIds, picks, mode } }) => {
+  if (!request.previous) return 0;
+  if (workOf(blocks) === workOf(request.previous.blocks)) return 10;
+  const kept = countWhere(ids, (id) => previousIds.has(id));
+  const mayKeep = Math.max(picks.length, Math.min(ids.length, previousIds.size) / 2);
+  // The race fixes most of a Hyrox session, so there it is only a nudge.
+  return kept <= mayKeep ? 0 : mode === 'hyrox' ? 0.3 : 5;
+};
+
+const runningBalance: Fault = ({ shareOf }) => {
+  const share = shareOf((move, standInFor) => (standInFor ?? move.id) === raceRun.id);
+  return 5 * beyond(share, RUNNING_SHARE - 0.07, RUNNING_SHARE + 0.07);
+};
+
+const brokenRace: Fault = ({ blocks }) => (blocks.length > 1 ? 0.4 : 0);
+
+const mixedRunning: Fault = ({ ids, blocks }) =>
+  ids.includes(raceRun.id) &&
+  blocks.some(({ items }) => items.some((item) => item.standInFor === raceRun.id))
+    ? 0.5
+    : 0;
+
+const everyMode = [offBudget, shadowBoxing, tooLikePrevious];
+const raceFaults = [...everyMode, runningBalance, brokenRace, mixedRunning];
+const workoutFaults = [
+  ...everyMode,
+  lopsidedRound,
+  idleMinutes,
+  oddSets,
+  cyclicBalance,
+  offTarget,
+  uninvited,
+  doneLately,
+];
+
+export const faultsOf = (draft: Draft): number =>
+  sumOf(draft.brief.mode === 'hyrox' ? raceFaults : workoutFaults, (fault) => fault(draft));

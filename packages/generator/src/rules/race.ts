@@ -1,0 +1,32 @@
+import type { MovementId } from '@workout-timer/catalog';
+
+export type RaceStage = {
+  id: MovementId;
+  /** The amount on race day. */
+  dose: number;
+  /** For missing kit, best first. The last needs none. */
+  standIns: readonly MovementId[];
+};
+
+export const raceRun: RaceStage = {
+  id: 'run',
+  dose: 1000,
+  standIns: ['air-bike', 'row', 'ski-erg', 'high-knees', 'shadow-boxing'],
+};
+
+/** In race order. */
+// prettier-ignore
+export const raceStations: readonly RaceStage[] = [
+  { id: 'ski-erg', dose: 1000, standIns: ['ball-slam', 'russian-kettlebell-swing', 'row', 'single-under', 'jumping-jack'] },
+  { id: 'sled-push', dose: 50, standIns: ['walking-lunge', 'box-step-up', 'wall-sit'] },
+  { id: 'sled-pull', dose: 50, standIns: ['ring-row', 'dumbbell-row', 'band-row', 'bear-crawl'] },
+  { id: 'burpee-broad-jump', dose: 80, standIns: ['burpee'] },
+  { id: 'row', dose: 1000, standIns: ['air-bike', 'ski-erg', 'sumo-deadlift-high-pull', 'mountain-climber'] },
+  { id: 'farmers-carry', dose: 200, standIns: ['dumbbell-deadlift', 'plank'] },
+  { id: 'sandbag-lunge', dose: 100, standIns: ['walking-lunge', 'box-step-up', 'goblet-squat', 'jump-squat'] },
+  { id: 'wall-ball', dose: 100, standIns: ['dumbbell-thruster', 'thruster', 'goblet-squat', 'air-squat'] },
+];
+
+/** The minutes that one run and one station take in training. */
+export const pairMinutes = { min: 3, max: 5.5 };
+export const RUNNING_SHARE = 0.5;
