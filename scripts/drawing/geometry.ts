@@ -1,6 +1,7 @@
 export type Point = readonly [x: number, y: number];
 
 export const add = (a: Point, b: Point): Point => [a[0] + b[0], a[1] + b[1]];
+export const subtract = (a: Point, b: Point): Point => [a[0] - b[0], a[1] - b[1]];
 export const distance = (a: Point, b: Point) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 
 /** The point a `share` of the way from `a` to `b`. */
