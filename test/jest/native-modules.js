@@ -17,3 +17,4 @@ jest.mock('expo-notifications', () =>
   require('@/src/features/live-status/test/fake-notifications'),
 );
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('expo-video', () => require('@/src/features/movements/test/fake-video'));

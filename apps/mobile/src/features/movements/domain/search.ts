@@ -20,22 +20,25 @@ const shorthand = new Map(
 );
 
 const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
-const stemOf = (word: string) => (word.length > 2 ? word.replace(/(ie|e)?s$/, '') : word);
 
 // Without its spaces and hyphens, "Pull-up" holds "pullup" as well as "pull" and "up".
-const runTogether = (movement: Movement) => wordsOf(movement.name).join('');
+const runTogether = (text: string) => wordsOf(text).join('');
 
-function termsOf(query: string) {
-  return wordsOf(query)
-    .flatMap((word) => wordsOf(shorthand.get(word) ?? shorthand.get(stemOf(word)) ?? word))
-    .map(stemOf);
+/** The word without its plural ending, and what it stands for if it is shorthand. */
+function readingsOf(word: string) {
+  const stem = word.length > 2 ? word.replace(/(ch|sh|ss)es$|ies$|s$/, '$1') : word;
+  const inFull = shorthand.get(word) ?? shorthand.get(stem);
+  return inFull ? [stem, runTogether(inFull)] : [stem];
 }
 
 /** Movements whose name holds every word typed: those that start so first, then A to Z. */
 export function searchMovements(movements: readonly Movement[], query: string): Movement[] {
-  const terms = termsOf(query);
-  const rank = (movement: Movement) => (runTogether(movement).startsWith(terms.join('')) ? 0 : 1);
+  const words = wordsOf(query).map(readingsOf);
+  const matches = ({ name }: Movement) =>
+    words.every((readings) => readings.some((reading) => runTogether(name).includes(reading)));
+  const rank = ({ name }: Movement) =>
+    words[0]?.some((reading) => runTogether(name).startsWith(reading)) ? 0 : 1;
   return movements
-    .filter((movement) => terms.every((term) => runTogether(movement).includes(term)))
+    .filter(matches)
     .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
 }
