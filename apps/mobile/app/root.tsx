@@ -5,6 +5,7 @@ import { useStoredProfile } from '@workout-timer/app-core/features/records/hooks
 import { StatusBar } from 'expo-status-bar';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { View } from 'react-native';
+import { RunHost } from '@/src/features/clock/ui/run-host';
 import { HingeProvider } from '@/src/features/posture/hooks/use-posture';
 import { Navigation } from './navigation/navigation';
 import { Stack } from './navigation/stack';
@@ -37,7 +38,9 @@ function App() {
 
   return (
     <Navigation>
-      <Stack onboarded={profile !== null} />
+      <RunHost>
+        <Stack onboarded={profile !== null} />
+      </RunHost>
     </Navigation>
   );
 }

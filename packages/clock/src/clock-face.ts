@@ -28,7 +28,8 @@ export type ClockFace = Pick<ClockReading, 'state' | 'blockIndex' | 'phase'> & {
   /** What follows `items`: another station or rung, a rest, or another block. */
   next?: { items: Item[] } | { restSec: number } | { block: Block };
   countsDown: boolean;
-  /** The counting taps that do something now. */
+  /** The counting taps of this block's format, and those of them that do something now. */
+  blockTaps: readonly CountingTap[];
   taps: readonly CountingTap[];
   /** The next +1 Round finishes a For Time block. */
   isLastRound: boolean;
@@ -93,8 +94,14 @@ function upNextOf({ plan }: Run, phase: Phase) {
   return block && `Up next: ${blockHeading(block)}`;
 }
 
-function undoneBy({ tap, before, finishes }: Tally) {
-  return before && before.finishes !== finishes ? 'finishBlock' : tap?.type;
+/** Undo is offered only for what is on show: a stray one must not reopen a block of long ago. */
+function undoneBy({ tap, before, counts, finishes }: Tally, { blockIndex, startMs }: Phase) {
+  if (!tap || !before || tap.type === 'end') return tap?.type;
+  const wasFinish = finishes !== before.finishes;
+  const isInThisBlock = counts[blockIndex] !== before.counts[blockIndex];
+  const openedThisPhase = wasFinish && finishes[blockIndex - 1]?.trackMs === startMs;
+  if (!isInThisBlock && !openedThisPhase) return undefined;
+  return wasFinish ? 'finishBlock' : tap.type;
 }
 
 export function clockFace(run: Run, atMs: number): ClockFace {
@@ -119,8 +126,9 @@ export function clockFace(run: Run, atMs: number): ClockFace {
     ...workOf(run, position, phase),
     upNext: upNextOf(run, phase),
     countsDown: !isOver({ state }) && countsDown(block, phase),
-    taps: isOver({ state }) ? [] : tapsCounted(block, phase),
+    blockTaps: tapsCounted(block, 'work'),
+    taps: isOver({ state }) ? [] : tapsCounted(block, phase.kind),
     isLastRound: block.format === 'forTime' && round + 1 >= roundsToDo(block),
-    undoes: undoneBy(tally),
+    undoes: undoneBy(tally, phase),
   };
 }

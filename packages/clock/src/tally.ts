@@ -39,7 +39,7 @@ const tapsByFormat: Record<BlockFormat, Record<'work' | 'rest', readonly Countin
   tabata: { work: ['rep'], rest: ['rep'] },
 };
 
-export function tapsCounted(block: Block, { kind }: Phase): readonly CountingTap[] {
+export function tapsCounted(block: Block, kind: Phase['kind']): readonly CountingTap[] {
   if (kind === 'countIn') return [];
   const isMaxEffortEmom = block.format === 'emom' && hasMaxReps(block);
   return tapsByFormat[isMaxEffortEmom ? 'tabata' : block.format][kind];
@@ -75,7 +75,7 @@ const isDoubleTap = ({ lastBigTap }: Tally, { type, atMs }: Tap) =>
 export function countTap(run: Run, tally: Tally, tap: Tap, phase: Phase, trackMs: number): Tally {
   const { blockIndex } = phase;
   const block = run.plan.blocks[blockIndex];
-  if (!block || !tapsCounted(block, phase).includes(tap.type) || isDoubleTap(tally, tap)) {
+  if (!block || !tapsCounted(block, phase.kind).includes(tap.type) || isDoubleTap(tally, tap)) {
     return tally;
   }
 

@@ -3,7 +3,7 @@ import type { ClockFace } from '@workout-timer/clock';
 import { View } from 'react-native';
 import { Text } from '../../../components/text';
 import { nextText } from '../domain/clock-text';
-import { useTextOptions } from '../hooks/use-text-options';
+import { useProfile } from '../../records/hooks/use-profile';
 
 type Props = {
   face: ClockFace;
@@ -14,7 +14,7 @@ type Props = {
 
 /** This round's movements and amounts, and what comes next. */
 export function WorkList({ face, fontSize = 22, inline }: Props) {
-  const options = useTextOptions();
+  const options = useProfile();
   const next = nextText(face, options);
   const small = { fontSize: fontSize * 0.75 };
   return (

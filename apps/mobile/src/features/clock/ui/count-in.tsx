@@ -1,0 +1,49 @@
+import { Text } from '@workout-timer/app-core/components/text';
+import { phaseLooks } from '@workout-timer/app-core/features/run/domain/phase-look';
+import { CountInDial } from '@workout-timer/app-core/features/run/ui/count-in-dial';
+import { WorkList } from '@workout-timer/app-core/features/run/ui/work-list';
+import type { ClockFace } from '@workout-timer/clock';
+import { ScrollView, View } from 'react-native';
+import { pauseControl } from '../domain/controls';
+import { ClockHeader, type HeaderProps } from './clock-header';
+import { ControlButton } from './control-button';
+import { RunNotices } from './run-notices';
+
+type Props = { face: ClockFace; header: HeaderProps; width: number; height: number };
+
+/** The whole screen counts down to the start, and shows what to get ready for. */
+export function CountIn({ face, header, width, height }: Props) {
+  const { word, digits } = phaseLooks[face.state];
+  const isWide = width > height;
+  const size = isWide ? Math.min(width / 2, height - 72) : Math.min(width, height * 0.44);
+  return (
+    <View className="flex-1 gap-2">
+      <ClockHeader {...header} />
+      <View className={`flex-1 gap-2 ${isWide ? 'flex-row' : ''}`}>
+        <View className={`items-center justify-center ${isWide ? 'flex-1' : ''}`}>
+          <CountInDial face={face} size={size} />
+        </View>
+        <View className="flex-1 gap-2">
+          <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-2">
+            <Text
+              variant="display"
+              tone={digits}
+              role="status"
+              aria-live="polite"
+              maxFontSizeMultiplier={1.2}
+              className="text-center uppercase"
+              style={{ fontSize: Math.min(44, size / 7) }}
+            >
+              {word}
+            </Text>
+            <WorkList face={face} fontSize={size < 240 ? 16 : 20} />
+          </ScrollView>
+          <RunNotices />
+          <View className="h-20 flex-row">
+            <ControlButton control={pauseControl(face)} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
