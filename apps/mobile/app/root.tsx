@@ -1,6 +1,7 @@
 import { AppProviders } from '@workout-timer/app-core/components/app-providers';
 import { Button } from '@workout-timer/app-core/components/button';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
+import { useEntitlementChecks } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
 import { useStoredProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { StatusBar } from 'expo-status-bar';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -23,6 +24,7 @@ export function Root() {
 
 function App() {
   const { data: profile, error, refetch } = useStoredProfile();
+  useEntitlementChecks();
 
   if (profile === undefined) {
     return (

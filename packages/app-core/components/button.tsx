@@ -15,6 +15,8 @@ type Props = Omit<PressableProps, 'children' | 'disabled'> & {
   label: string;
   icon?: LucideIcon;
   variant?: keyof typeof variants;
+  /** Puts the icon above the label. */
+  stacked?: boolean;
   busy?: boolean;
   disabled?: boolean;
 };
@@ -23,6 +25,7 @@ export function Button({
   label,
   icon,
   variant = 'secondary',
+  stacked,
   busy,
   disabled,
   className,
@@ -36,7 +39,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-2xl border px-3 py-2 active:opacity-60 ${box} ${disabled ? 'opacity-40' : ''} ${className ?? ''}`}
+      className={`min-h-12 ${stacked ? '' : 'flex-row'} items-center justify-center gap-2 rounded-2xl border px-3 py-2 active:opacity-60 ${box} ${disabled ? 'opacity-40' : ''} ${className ?? ''}`}
       {...rest}
     >
       {busy ? (

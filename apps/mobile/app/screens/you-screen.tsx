@@ -1,9 +1,18 @@
 import { Screen } from '@/src/components/screen';
+import { BackupSection } from '@/src/features/backup/ui/backup-section';
+import { MembershipSection } from '@/src/features/billing/ui/membership-section';
+import { AboutSection } from '@/src/features/profile/ui/about-section';
+import { AthleteSettings } from '@/src/features/profile/ui/athlete-settings';
+import { ClockSettings } from '@/src/features/profile/ui/clock-settings';
 
 export function YouScreen() {
   return (
     <Screen title="You" kind="tab">
-      {null}
+      <AthleteSettings />
+      <ClockSettings />
+      <BackupSection />
+      <MembershipSection />
+      <AboutSection />
     </Screen>
   );
 }

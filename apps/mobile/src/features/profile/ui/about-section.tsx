@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { Card } from '@workout-timer/app-core/components/card';
+import { Notice } from '@workout-timer/app-core/components/notice';
+import { SettingRow } from '@workout-timer/app-core/components/setting-row';
+import { isAvailableAsync, requestReview } from 'expo-store-review';
+import Star from 'lucide-react-native/icons/star';
+
+async function askForRating() {
+  if (!(await isAvailableAsync())) throw new Error('No store on this device takes ratings.');
+  await requestReview();
+}
+
+export function AboutSection() {
+  const rating = useMutation({ mutationFn: askForRating });
+  return (
+    <Card title="About" hint="No account, no ads, no tracking. Your data stays with you.">
+      <SettingRow label="Rate the app" icon={Star} onPress={() => rating.mutate()} />
+      {rating.isError && (
+        <Notice message="Rating works in the app from the App Store or Google Play." />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { featureByMode } from '@workout-timer/app-core/features/billing/domain/gates';
+import { useLog } from '@workout-timer/app-core/features/records/hooks/use-log';
+import {
+  useProfile,
+  useUpdateProfile,
+} from '@workout-timer/app-core/features/records/hooks/use-profile';
+import { newId } from '@workout-timer/app-core/lib/id';
+import type { GeneratorMode } from '@workout-timer/catalog';
+import { generatePlan, swapMovement, type PlanResult } from '@workout-timer/generator';
+import { useState } from 'react';
+import { useGate } from '@/src/features/billing/hooks/use-gate';
+import { askTheSame, suitsAthlete, wishesOf, type Wishes } from '../domain/wishes';
+
+export type Today = ReturnType<typeof useToday>;
+
+/** Today's plan, the controls that ask for the next one, and every way to change it. */
+export function useToday() {
+  const profile = useProfile();
+  const { data: history } = useLog();
+  const update = useUpdateProfile();
+  const gate = useGate();
+
+  const plan = profile.todayPlan;
+  const answered = wishesOf(plan, profile.defaultBudgetMin);
+  // Tied to the plan, so that the controls follow one that comes from Saved plans or from sync.
+  const [draft, setDraft] = useState<{ planId?: string; wishes: Wishes; refusal?: string }>();
+  const current = draft?.planId === plan?.id ? draft : undefined;
+  const wishes = current?.wishes ?? answered;
+
+  const inputs = () => ({
+    profile,
+    history,
+    seed: Math.floor(Math.random() * 2 ** 31),
+    id: newId(),
+    createdAt: new Date().toISOString(),
+  });
+
+  const replacePlan = (mode: GeneratorMode, build: () => PlanResult) =>
+    gate(featureByMode[mode], () => {
+      const result = build();
+      setDraft(result.ok ? undefined : { planId: plan?.id, wishes, refusal: result.message });
+      if (result.ok) update.mutate({ todayPlan: result.plan, defaultBudgetMin: wishes.budgetMin });
+    });
+
+  const generate = (asked: Wishes, excludedEquipment: string[], previous?: typeof plan) =>
+    replacePlan(asked.mode, () =>
+      generatePlan({ ...asked, ...inputs(), excludedEquipment, previous }),
+    );
+
+  return {
+    plan,
+    wishes,
+    error: current?.refusal ?? update.error?.message,
+    isOutdated: plan !== undefined && !suitsAthlete(plan, profile),
+    hasNewWishes: !askTheSame(wishes, answered),
+
+    wish: (changes: Partial<Wishes>) =>
+      gate(changes.mode && featureByMode[changes.mode], () =>
+        setDraft({ planId: plan?.id, wishes: { ...wishes, ...changes } }),
+      ),
+    /** A fresh plan, from all of the athlete's equipment. */
+    spin: () => generate(wishes, [], plan),
+    regenerate: () => generate(wishes, plan?.excludedEquipment ?? [], plan),
+    exclude: (equipmentIds: string[]) => generate(answered, equipmentIds),
+    swap: (movementId: string) =>
+      plan && replacePlan(answered.mode, () => swapMovement({ plan, movementId, ...inputs() })),
+  };
+}

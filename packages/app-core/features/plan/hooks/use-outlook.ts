@@ -1,0 +1,26 @@
+import type { WorkoutPlan } from '@workout-timer/catalog';
+import { planOutlook } from '@workout-timer/generator';
+import { useMemo } from 'react';
+import { useLog } from '../../records/hooks/use-log';
+import { useProfile } from '../../records/hooks/use-profile';
+import { blockOutlookText, estimateText, rangeText } from '../domain/outlook-text';
+
+export type Outlook = ReturnType<typeof useOutlook>;
+
+/** How a plan is likely to go for this athlete, in words. */
+export function useOutlook(plan: WorkoutPlan) {
+  const profile = useProfile();
+  const level = plan.level ?? profile.level;
+  const loadStandard = plan.loadStandard ?? profile.loadStandard;
+  const { data: history } = useLog();
+
+  return useMemo(() => {
+    const outlook = planOutlook(plan, { level, loadStandard, history });
+    const notes = outlook.blocks.map((block) => block && blockOutlookText(block));
+    return {
+      estimate: estimateText(outlook),
+      range: rangeText(outlook),
+      noteFor: (blockIndex: number) => notes[blockIndex],
+    };
+  }, [plan, level, loadStandard, history]);
+}
