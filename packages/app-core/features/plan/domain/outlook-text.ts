@@ -2,8 +2,6 @@ import { countOf, formatDuration } from '@workout-timer/catalog';
 import type { BlockOutlook, PlanOutlook } from '@workout-timer/generator';
 
 const minutes = (sec: number) => Math.round(sec / 60);
-/** An estimate is not good to the second, and should not look it. */
-const roughly = (sec: number) => formatDuration(Math.round(sec / 5) * 5);
 
 export function estimateText({ estimateSec, range }: PlanOutlook): string {
   const length = `${minutes(estimateSec)} min`;
@@ -12,19 +10,23 @@ export function estimateText({ estimateSec, range }: PlanOutlook): string {
 
 export function rangeText({ range, ownPace }: PlanOutlook): string | undefined {
   if (!range) return undefined;
-  const span = `Likely ${Math.floor(range.lowSec / 60)}–${Math.ceil(range.highSec / 60)} min`;
+  const { lowSec, highSec } = range;
+  const span =
+    lowSec % 60 === 0 && highSec % 60 === 0
+      ? `Likely ${minutes(lowSec)}–${minutes(highSec)} min`
+      : `Likely ${formatDuration(lowSec)}–${formatDuration(highSec)}`;
   return ownPace ? `${span} at your pace` : span;
 }
 
 export function blockOutlookText(block: BlockOutlook): string {
   switch (block.kind) {
     case 'rounds':
-      return `Expect about ${countOf(Math.max(1, Math.round(block.rounds)), 'round')}`;
+      return `Expect about ${countOf(block.rounds, 'round')}`;
     case 'roundTime':
-      return `Aim for ${roughly(block.sec)} a round`;
+      return `Aim for ${formatDuration(block.sec)} a round`;
     case 'time':
-      return `Aim for ${roughly(block.sec)}`;
+      return `Aim for ${formatDuration(block.sec)}`;
     case 'work':
-      return `About ${roughly(block.sec)} of work an interval`;
+      return `About ${formatDuration(block.sec)} of work an interval`;
   }
 }

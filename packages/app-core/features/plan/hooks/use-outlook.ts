@@ -16,7 +16,7 @@ export function useOutlook(plan: WorkoutPlan) {
 
   return useMemo(() => {
     const outlook = planOutlook(plan, { level, loadStandard, history });
-    const notes = outlook.blocks.map((block) => block && blockOutlookText(block));
+    const notes = outlook.blocks.map(blockOutlookText);
     return {
       estimate: estimateText(outlook),
       range: rangeText(outlook),

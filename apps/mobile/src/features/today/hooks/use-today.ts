@@ -38,7 +38,7 @@ export function useToday() {
   const replacePlan = (mode: GeneratorMode, build: () => PlanResult) =>
     gate(featureByMode[mode], () => {
       const result = build();
-      setDraft(result.ok ? undefined : { planId: plan?.id, wishes, refusal: result.message });
+      setDraft({ planId: plan?.id, wishes, refusal: result.ok ? undefined : result.message });
       if (result.ok) update.mutate({ todayPlan: result.plan, defaultBudgetMin: wishes.budgetMin });
     });
 
