@@ -4,7 +4,7 @@ import { add, toward, type Point } from '../drawing/geometry';
 
 export const lengths = { torso: 52, arm: [32, 30], leg: [44, 43], foot: 16 } as const;
 /** How far the centre of a hand or foot is from the surface that it rests on. */
-export const REST = 5;
+const REST = 5;
 
 /** Set by its angles, or by where its hand or toe is. With both, it carries the body. */
 export type Limb = {
@@ -76,7 +76,7 @@ export function shifted(pose: Pose, x: number, y = 0): Pose {
   };
 }
 
-export const otherSide = (pose: Pose): Pose => ({
+const otherSide = (pose: Pose): Pose => ({
   ...pose,
   arm: pose.farArm ?? pose.arm,
   leg: pose.farLeg ?? pose.leg,

@@ -28,7 +28,9 @@ function createPlayer(source) {
     pause() {
       emit('playingChange', { isPlaying: (this.playing = false) });
     },
-    becomes: (status) => emit('statusChange', { status }),
+    becomes(status) {
+      emit('statusChange', { status: (this.status = status) });
+    },
   };
 }
 

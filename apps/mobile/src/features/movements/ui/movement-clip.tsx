@@ -23,8 +23,9 @@ export function MovementClip({ movement }: { movement: Movement }) {
   const reduceMotion = useReducedMotion();
 
   // A browser throws if the screen closes while a clip that was told to play is still loading.
+  // The player itself is asked, since it can be ready before the listener above is added.
   useEffect(() => {
-    if (status === 'readyToPlay' && !reduceMotion) player.play();
+    if (player.status === 'readyToPlay' && !reduceMotion) player.play();
   }, [player, status, reduceMotion]);
 
   if (status === 'error') {
