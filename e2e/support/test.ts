@@ -1,6 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { serveBuilds } from '../../scripts/web/serve';
 
+/** Makes every run of a test spin the same plans. */
+function loadTheDice() {
+  let state = 20270106;
+  Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
 /** Every test fails on an uncaught error in the app, or on a request beyond the app's origin. */
 export const test = base.extend<object, { origin: string }>({
   origin: [
@@ -14,6 +20,7 @@ export const test = base.extend<object, { origin: string }>({
   baseURL: ({ origin }, provide) => provide(origin),
   context: async ({ context, origin }, provide) => {
     const faults = [];
+    await context.addInitScript(loadTheDice);
     context.on('weberror', (fault) => faults.push(fault.error().stack));
     context.on('request', (request) => {
       const url = new URL(request.url());

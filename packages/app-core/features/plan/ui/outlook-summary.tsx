@@ -8,7 +8,7 @@ import type { Outlook } from '../hooks/use-outlook';
 /** The estimate and its range. Children are further badges. */
 export function OutlookSummary({ outlook, children }: { outlook: Outlook; children?: ReactNode }) {
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="max-w-full flex-row flex-wrap gap-1.5">
       <Badge icon={Timer} label={outlook.estimate} />
       {outlook.range !== undefined && <Badge icon={Gauge} label={outlook.range} />}
       {children}

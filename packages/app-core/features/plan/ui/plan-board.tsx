@@ -11,7 +11,7 @@ import { formatTones } from './format-tones';
 import { useColors } from '../../../theme/colors';
 
 const sizes = {
-  phone: { heading: 'text-lg', line: 'text-base', note: 'text-sm' },
+  phone: { heading: 'text-xl', line: 'text-base', note: 'text-sm' },
   tv: { heading: 'text-4xl', line: 'text-3xl', note: 'text-2xl' },
   watch: { heading: 'text-sm', line: 'text-sm', note: 'text-xs' },
 };

@@ -13,22 +13,29 @@ import {
   useSavedPlans,
   useSavePlan,
 } from '@workout-timer/app-core/features/records/hooks/use-saved-plans';
-import { formatScore, planTitle, type WorkoutPlan } from '@workout-timer/catalog';
+import {
+  formatScore,
+  planTitle,
+  type BoardSection,
+  type WorkoutPlan,
+} from '@workout-timer/catalog';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 type Props = {
   plan: WorkoutPlan;
+  /** False on a cover screen, which has no room for a 44 pt row per movement. */
+  canSwap: boolean;
   onRegenerate: () => void;
   onSwap: (movementId: string) => void;
 };
 
-export function PlanCard({ plan, onRegenerate, onSwap }: Props) {
+export function PlanCard({ plan, canSwap, onRegenerate, onSwap }: Props) {
   const profile = useProfile();
   const outlook = useOutlook(plan);
   const { data: log } = useLog();
@@ -36,29 +43,33 @@ export function PlanCard({ plan, onRegenerate, onSwap }: Props) {
   const isSaved = useSavedPlans().data?.some(({ id }) => id === plan.id);
   const save = useSavePlan();
 
+  const asSwapButton = (line: BoardSection['lines'][number], text: ReactNode) => (
+    <Pressable
+      role="button"
+      aria-label={`Swap ${line.text}`}
+      onPress={() => onSwap(line.movementId)}
+      className="min-h-11 flex-row items-center justify-between gap-2 active:opacity-60"
+    >
+      {text}
+      <Icon of={ArrowLeftRight} tone="muted" size={16} />
+    </Pressable>
+  );
+
   return (
     <Card role="region" aria-label="Today's workout">
-      <Text variant="title" role="heading" aria-level={2}>
-        {planTitle(plan)}
-      </Text>
-      <OutlookSummary outlook={outlook}>
-        {done && <Badge icon={Check} tone="rest" label={`Done: ${formatScore(done)}`} />}
-      </OutlookSummary>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="overline" tone="muted" role="heading" aria-level={2}>
+          {planTitle(plan)}
+        </Text>
+        <OutlookSummary outlook={outlook}>
+          {done && <Badge icon={Check} tone="rest" label={`Done: ${formatScore(done)}`} />}
+        </OutlookSummary>
+      </View>
       <PlanBoard
         plan={plan}
         options={profile}
         noteFor={outlook.noteFor}
-        wrapLine={(line, text) => (
-          <Pressable
-            role="button"
-            aria-label={`Swap ${line.text}`}
-            onPress={() => onSwap(line.movementId)}
-            className="min-h-11 flex-row items-center justify-between gap-2 active:opacity-60"
-          >
-            {text}
-            <Icon of={ArrowLeftRight} tone="muted" size={16} />
-          </Pressable>
-        )}
+        wrapLine={canSwap ? asSwapButton : undefined}
       />
       <View className="flex-row flex-wrap gap-2">
         <Button label="Regenerate" icon={RefreshCw} className="grow" onPress={onRegenerate} />

@@ -19,7 +19,12 @@ export function TodayContent({ today, layout }: { today: Today; layout: Posture[
       {today.isOutdated && (
         <Notice message="This plan no longer matches your level, loads or equipment. Build a new one." />
       )}
-      <PlanCard plan={plan} onRegenerate={today.regenerate} onSwap={today.swap} />
+      <PlanCard
+        plan={plan}
+        canSwap={layout !== 'cover'}
+        onRegenerate={today.regenerate}
+        onSwap={today.swap}
+      />
     </>
   ) : (
     <EmptyState icon={Dices} title="Spin to build today's workout." />
