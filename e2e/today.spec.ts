@@ -1,7 +1,7 @@
 import { movements } from '@workout-timer/catalog';
 import { sampleProfile } from '../test/sample-log';
 import { seed } from './support/seed';
-import { button, onboard, openTab, planCard, spin, tap } from './support/steps';
+import { button, onboard, openTab, planCard, rebuild, spin, spinUntil, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const member = {
@@ -10,26 +10,11 @@ const member = {
 
 const linesOf = (page) => planCard(page).getByRole('button', { name: /^Swap/ }).allInnerTexts();
 
-/** Taps, and waits for the plan to change. */
-async function rebuild(page, name) {
-  const before = await planCard(page).innerText();
-  await tap(page, name);
-  await expect(planCard(page)).not.toHaveText(before, { useInnerText: true });
-}
-
 /** The longest name wins, so that "Dumbbell thruster" is not taken for "Thruster". */
 const movementOf = (line) =>
   movements
     .filter(({ name }) => line.toLowerCase().includes(name.toLowerCase().replace(/y$/, '')))
     .sort((a, b) => b.name.length - a.name.length)[0];
-
-async function spinUntil(page, locator) {
-  await spin(page);
-  for (let spins = 0; spins < 100 && !(await locator.isVisible()); spins++) {
-    await rebuild(page, 'Spin');
-  }
-  await expect(locator).toBeVisible();
-}
 
 async function pick(page, names) {
   await page.getByRole('radio', { name: 'Movement' }).click();

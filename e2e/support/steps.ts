@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -21,4 +22,25 @@ export const planCard = (page: Page) => page.getByRole('region', { name: "Today'
 export async function spin(page: Page) {
   await tap(page, 'Spin');
   await expect(planCard(page)).toBeVisible();
+}
+
+/** Taps, and waits for the plan to change. */
+export async function rebuild(page: Page, name: string) {
+  const before = await planCard(page).innerText();
+  await tap(page, name);
+  await expect(planCard(page)).not.toHaveText(before, { useInnerText: true });
+}
+
+export async function spinUntil(page: Page, locator: Locator) {
+  await spin(page);
+  for (let spins = 0; spins < 100 && !(await locator.isVisible()); spins++) {
+    await rebuild(page, 'Spin');
+  }
+  await expect(locator).toBeVisible();
+}
+
+/** Taps a button that downloads a file, and reads the file. */
+export async function download(page: Page, name: string) {
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }

@@ -24,6 +24,8 @@ module.exports = (content) => ({
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours an empty field with this.
+      gray: { 400: 'rgb(var(--muted))' },
       ...mapValues(tokens.dark, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
     },
     fontFamily: {
