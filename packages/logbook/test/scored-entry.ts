@@ -1,18 +1,12 @@
-import { benchmarkById, type LogEntry } from '@workout-timer/catalog';
+import { resultOf } from '../../../test/results';
 
 let made = 0;
 
-/** A finished RX entry of a benchmark, with `fields` laid over it. */
-export const entryOf = (benchmarkId, fields: Partial<LogEntry> = {}): LogEntry => ({
-  id: `entry-${(made += 1)}`,
-  planSnapshot: benchmarkById(benchmarkId).plan,
-  benchmarkId,
-  rx: true,
-  notes: '',
-  isPR: false,
-  device: 'phone',
-  completedAt: '2027-01-06T10:00:00.000Z',
-  updatedAt: '2027-01-06T10:00:00.000Z',
-  deleted: false,
-  ...fields,
-});
+/** A result with an id of its own and no `localDate`, with `fields` laid over it. */
+export const entryOf = (benchmarkId, fields = {}) =>
+  resultOf(benchmarkId, '2027-01-06', {
+    id: `entry-${(made += 1)}`,
+    completedAt: '2027-01-06T10:00:00.000Z',
+    localDate: undefined,
+    ...fields,
+  });

@@ -20,10 +20,11 @@ export function useSaveRun(checkpoint: RunCheckpoint, options: Options) {
   const score = useScoreForm(entryOfRun(checkpoint, useProfile().weightUnit, recorder));
   useKeptTyping(score);
   const saveEntry = useSaveEntry();
-  const { clear } = useActiveRun();
+  const active = useActiveRun();
 
   async function forgetRun() {
-    await clear();
+    // Another browser tab may have saved this run already and started the next.
+    if (active.checkpoint?.entryId === checkpoint.entryId) await active.clear();
     void attempt(scoreDraft.remove);
   }
 

@@ -1,4 +1,4 @@
-import { limits, movementName, scoreKindOf, textLength } from '@workout-timer/catalog';
+import { limits, movementById, movementName, scoreKindOf, textLength } from '@workout-timer/catalog';
 import { loadedMovementIds, scoreFieldsByKind } from '@workout-timer/logbook';
 import Flag from 'lucide-react-native/icons/flag';
 import { Controller, useWatch } from 'react-hook-form';
@@ -60,7 +60,7 @@ function ResultCard({ form, entry }: ScoreForm) {
         render={({ field: { value, onChange } }) => (
           <SwitchRow
             label="Ended early"
-            hint="Counts for your streak, but not as a PR"
+            hint="Counts for the streak, not for a PR"
             icon={Flag}
             value={value}
             onChange={onChange}
@@ -74,8 +74,11 @@ function ResultCard({ form, entry }: ScoreForm) {
 function LoadsCard({ form, entry, weightUnit }: ScoreForm) {
   const movementIds = loadedMovementIds(entry);
   if (movementIds.length === 0) return null;
+  const hasPair = entry.planSnapshot.blocks.some(({ items }) =>
+    items.some((item) => item.implements === 2 || movementById(item.movementId)?.paired),
+  );
   return (
-    <Card title="Loads" hint="For a pair of dumbbells or kettlebells, the weight of one.">
+    <Card title="Loads" hint={hasPair ? 'For a pair, the weight of one.' : undefined}>
       {movementIds.map((movementId, index) => (
         <ScoreInput
           key={movementId}

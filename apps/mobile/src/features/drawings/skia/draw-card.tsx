@@ -14,10 +14,10 @@ import { palettes } from '@workout-timer/app-core/theme/colors';
 import type { CardLine, CardText } from '../../share-card/domain/card-text';
 import { cardFonts } from './card-fonts';
 
-// In points. The picture is 1080 pixels wide and 4:5, or taller when the workout needs it.
+// In points. The picture is 1080 pixels wide and square, or taller when the workout needs it.
 const SCALE = 3;
 const WIDTH = 360;
-const MIN_HEIGHT = 450;
+const MIN_HEIGHT = WIDTH;
 const MARGIN = 24;
 const PANEL_PADDING = 16;
 const GAP = 20;
