@@ -9,7 +9,5 @@ module.exports = class extends ReactNativeEnvironment {
     await super.setup();
     canvasKit ??= await loadCanvasKit({});
     this.global.CanvasKit = canvasKit;
-    // CanvasKit knows a colour by `instanceof`, so the test must share its Float32Array.
-    this.global.Float32Array = Float32Array;
   }
 };

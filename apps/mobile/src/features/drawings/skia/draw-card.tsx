@@ -3,11 +3,9 @@ import {
   drawAsImage,
   Fill,
   Group,
-  LinearGradient,
   Paragraph,
   RoundedRect,
   Skia,
-  vec,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 import { palettes } from '@workout-timer/app-core/theme/colors';
@@ -69,9 +67,7 @@ export async function drawCard(card: CardText): Promise<CardImage> {
 
   const image = await drawAsImage(
     <Group transform={[{ scale: SCALE }]}>
-      <Fill>
-        <LinearGradient start={vec(0, 0)} end={vec(0, height)} colors={[colors.page, colors.bar]} />
-      </Fill>
+      <Fill color={colors.bar} />
       <Group style="stroke" color={colors.accent} opacity={0.14}>
         <Circle cx={WIDTH - 12} cy={28} r={84} strokeWidth={26} />
         <Circle cx={WIDTH - 12} cy={28} r={44} strokeWidth={8} />
