@@ -81,7 +81,9 @@ test('the summary counts the log, and the streak ends at midnight', async ({ pag
   await expect(stat(page, 'Streak: 0 days')).toBeVisible();
 });
 
-test('an edit shows in the entry, the PRs and the streak, and survives a reload', async ({ page }) => {
+test('an edit shows in the entry, the PRs and the streak, and survives a reload', async ({
+  page,
+}) => {
   await openLog(page);
   await row(page, '5:00').click();
   await tap(page, 'Edit');

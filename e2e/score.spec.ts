@@ -52,7 +52,9 @@ test('a repeat benchmark adds an entry, and a free athlete sees no badge', async
   await expect(rows(page)).toHaveText([/4:30RX$/, /5:00RX$/]);
 });
 
-test('a score out of range gets a message at its field, and keeps what was typed', async ({ page }) => {
+test('a score out of range gets a message at its field, and keeps what was typed', async ({
+  page,
+}) => {
   await launch(page);
   await runFran(page);
   const typed = { Time: '25:00:00', 'Thruster (kg)': '501', Notes: 'x'.repeat(501) };
@@ -82,7 +84,9 @@ test('a time can be typed with digits and the colon key alone', async ({ page })
   await expect(result(page)).toContainText('12:05');
 });
 
-test('typing survives a reload, and a late score keeps the day of the workout', async ({ page }) => {
+test('typing survives a reload, and a late score keeps the day of the workout', async ({
+  page,
+}) => {
   await launch(page, {}, '2026-03-05T23:50:00Z');
   await runFran(page);
   await field(page, 'Notes').fill('Late one');

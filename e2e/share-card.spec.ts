@@ -28,7 +28,9 @@ for (const [benchmarkId, title] of [
 
 /** The box round a picture's bright pixels, which on the dark card are its text. */
 async function measureText(base64) {
-  const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${base64}`)).blob());
+  const image = await createImageBitmap(
+    await (await fetch(`data:image/png;base64,${base64}`)).blob(),
+  );
   const { width, height } = image;
   const context = new OffscreenCanvas(width, height).getContext('2d');
   context.drawImage(image, 0, 0);

@@ -1,4 +1,10 @@
-import { limits, movementById, movementName, scoreKindOf, textLength } from '@workout-timer/catalog';
+import {
+  limits,
+  movementById,
+  movementName,
+  scoreKindOf,
+  textLength,
+} from '@workout-timer/catalog';
 import { loadedMovementIds, scoreFieldsByKind } from '@workout-timer/logbook';
 import Flag from 'lucide-react-native/icons/flag';
 import { Controller, useWatch } from 'react-hook-form';

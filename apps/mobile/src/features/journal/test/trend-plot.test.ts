@@ -7,7 +7,11 @@ const plotOf = (loads, unit = 'kg') =>
   );
 
 test('dots are placed by date and load, with the line through a steady climb', () => {
-  const { dots, bestFit, ticks } = plotOf({ '2027-01-01': 40, '2027-01-02': 42.5, '2027-01-05': 50 });
+  const { dots, bestFit, ticks } = plotOf({
+    '2027-01-01': 40,
+    '2027-01-02': 42.5,
+    '2027-01-05': 50,
+  });
   expect(ticks).toEqual([60, 45, 30]);
   expect(dots.map(({ x }) => x)).toEqual([0, 0.25, 1]);
   expect(dots[0].y).toBeCloseTo(1 / 3);
