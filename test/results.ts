@@ -5,11 +5,18 @@ export const member = {
   entitlement: { active: true, product: 'lifetime', checkedAt: '2027-01-01T00:00:00.000Z' },
 };
 
-export const planOf = (benchmarkId) =>
-  planForAthlete(benchmarkById(benchmarkId).plan, { level: 'intermediate', loadStandard: 'men' });
+function planOf(benchmarkId: string) {
+  const benchmark = benchmarkById(benchmarkId);
+  if (!benchmark) throw new Error(`There is no benchmark "${benchmarkId}".`);
+  return planForAthlete(benchmark.plan, { level: 'intermediate', loadStandard: 'men' });
+}
 
 /** An RX result of a benchmark, done at noon on `day`. */
-export const resultOf = (benchmarkId, day, fields: Partial<LogEntry> = {}): LogEntry => ({
+export const resultOf = (
+  benchmarkId: string,
+  day: string,
+  fields: Partial<LogEntry> = {},
+): LogEntry => ({
   id: `${benchmarkId}-${day}`,
   planSnapshot: planOf(benchmarkId),
   benchmarkId,
