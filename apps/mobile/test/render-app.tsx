@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { profileRepository } from '@workout-timer/app-core/features/records/data/profile-repository';
 import { Root } from '../app/root';
 
@@ -14,5 +14,6 @@ export async function renderApp({ profile = undefined } = {}) {
 }
 
 export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }, { timeout: 10_000 }));
+  const target = await screen.findByRole(role, { name }, { timeout: 10_000 });
+  await act(async () => fireEvent.press(target));
 }
