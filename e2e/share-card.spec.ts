@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { resultOf } from '../test/results';
 import { seed } from './support/seed';
-import { openTab, tap } from './support/steps';
+import { download, openTab, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 for (const [benchmarkId, title] of [
@@ -14,11 +13,10 @@ for (const [benchmarkId, title] of [
     await openTab(page, 'Log');
     await tap(page, title);
     await tap(page, 'Share Card');
-    const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share')]);
-    expect(download.suggestedFilename()).toBe('workout-2026-03-05.png');
+    const { name, bytes } = await download(page, 'Share');
+    expect(name).toBe('workout-2026-03-05.png');
 
-    const png = await readFile(await download.path(), 'base64');
-    const { width, height, text } = await page.evaluate(measureText, png);
+    const { width, height, text } = await page.evaluate(measureText, bytes.toString('base64'));
     expect(width).toBe(1080);
     expect(text.bottom - text.top).toBeGreaterThan(0.8 * height);
     const margins = [text.left, text.top, width - text.right, height - text.bottom];

@@ -1,4 +1,5 @@
 import type { LogEntry } from '@workout-timer/catalog';
+import { millisecondsInDay } from 'date-fns/constants';
 import { localDayOf, shiftDay } from './days';
 
 const HEATMAP_DAYS = 84;
@@ -23,10 +24,12 @@ function countByDay(entries: readonly LogEntry[]): Map<string, number> {
 
 /** Consecutive calendar days with a workout. A `today` without one is still open, and breaks nothing. */
 export function currentStreak(entries: readonly LogEntry[], today: string): number {
-  const trained = countByDay(entries);
-  const lastDay = trained.has(today) ? today : shiftDay(today, -1);
+  // A bare date parses as UTC, where every day is equally long.
+  const daysAgo = (day: string) => (Date.parse(today) - Date.parse(day)) / millisecondsInDay;
+  const trained = new Set([...countByDay(entries).keys()].map(daysAgo));
+  const latest = trained.has(0) ? 0 : 1;
   let streak = 0;
-  for (let day = lastDay; trained.has(day); day = shiftDay(day, -1)) streak += 1;
+  while (trained.has(latest + streak)) streak += 1;
   return streak;
 }
 
