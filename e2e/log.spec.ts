@@ -33,7 +33,7 @@ async function deleteEntry(page, score) {
 
 async function openThruster(page) {
   await openTab(page, 'Movements');
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('thruster');
+  await page.getByLabel('Search movements').fill('thruster');
   await tap(page, /^Thruster/);
 }
 
