@@ -11,7 +11,7 @@ import {
 } from '@workout-timer/catalog';
 import { unique } from './lists';
 import { messages } from './messages';
-import { movesAt, type Move } from './move';
+import { movesAt, worksAny, type Move } from './move';
 import { poolOf, recentMovementIds, type Candidate } from './pool';
 
 export type PlanRequest = {
@@ -42,15 +42,14 @@ export type Brief = {
   pool: readonly Candidate[];
   picks: readonly Move[];
   bodyParts: readonly string[];
+  /** The usable movements that work a chosen body part. */
+  onTarget: ReadonlySet<Move>;
   recentIds: ReadonlySet<string>;
   previousIds: ReadonlySet<string>;
 };
 
 export const movementIdsOf = (blocks: readonly Block[]): string[] =>
   unique(blocks.flatMap((block) => block.items.map((item) => item.movementId)));
-
-export const hitsChosenPart = (move: Move, { bodyParts }: Pick<Brief, 'bodyParts'>): boolean =>
-  move.bodyParts.some((part) => bodyParts.includes(part));
 
 function usableMoves({ profile, excludedEquipment = [] }: PlanRequest, pickIds: readonly string[]) {
   const isExcluded = (id: string) => excludedEquipment.includes(id);
@@ -101,9 +100,11 @@ export function briefOf(request: PlanRequest): Brief | string {
 
   const recentIds = recentMovementIds(request.history ?? [], request.createdAt);
   const previousIds = new Set(previous && movementIdsOf(previous.blocks));
-  const pool = poolOf(usable, profile.level, (id) => recentIds.has(id) || previousIds.has(id));
-  const qualifies = (move: Move) => mode !== 'bodyPart' || hitsChosenPart(move, { bodyParts });
-  if (!pool.some(({ move }) => qualifies(move))) return messages.emptyPool;
+  const staleIds = new Set([...recentIds, ...previousIds]);
+  const pool = poolOf(usable, { level: profile.level, bodyParts, staleIds });
+  const onTarget = new Set([...usable.values()].filter((move) => worksAny(move, bodyParts)));
+  if (!pool.some(({ move }) => mode !== 'bodyPart' || onTarget.has(move)))
+    return messages.emptyPool;
 
   return {
     request,
@@ -114,6 +115,7 @@ export function briefOf(request: PlanRequest): Brief | string {
     pool,
     picks: pickIds.flatMap((id) => usable.get(id) ?? []),
     bodyParts,
+    onTarget,
     recentIds,
     previousIds,
   };

@@ -1,13 +1,13 @@
 import { limits } from '@workout-timer/catalog';
 import { allowanceOf } from './allowance';
-import { hitsChosenPart, type Brief } from './brief';
+import type { Brief } from './brief';
 import type { Dice } from './dice';
 import { sumOf } from './estimate';
 import { countWhere } from './lists';
-import { isCyclic, type Move } from './move';
-import { goesWith, spreadsTheWork } from './rules/company';
+import { isCyclic, usesKit, worksAny, type Move } from './move';
+import { goesWith, makesACouplet, spreadsTheWork } from './rules/company';
 import { LONG_PLAN_MIN, MAX_MOVEMENT_SHARE, MAX_MOVEMENTS } from './rules/numbers';
-import { workPerSec, type BlockKind, type Outline } from './rules/outlines';
+import { lastResort, workPerSec, type BlockKind, type Outline } from './rules/outlines';
 import type { Attempt } from './search';
 
 type Wish = (move: Move) => boolean;
@@ -16,6 +16,11 @@ type Wish = (move: Move) => boolean;
 const MAX_WITH_SIX_PICKS = 8;
 /** Rests take about this much off a plan of several blocks. */
 const WORKING_SHARE = 0.82;
+/** The work that an outline needs is a rough figure, so only a clear shortfall rules a cast out. */
+const HOPELESS_SHORTFALL = 0.2;
+
+/** Across this much work, cyclic work goes from a possibility to a certainty. */
+const CYCLIC_FROM_SEC = [600, 1700] as const;
 
 export const isLong = (brief: Brief): boolean => brief.budgetSec > LONG_PLAN_MIN * 60;
 
@@ -30,26 +35,32 @@ export function suits(kind: BlockKind, move: Move): boolean {
 /** Whether a movement may join the others, unasked, in a plan of `size` movements. */
 export function mayJoin(move: Move, others: readonly Move[], size: number, brief: Brief): boolean {
   // Two of a pattern can be kept apart among four, and a chosen body part asks for them.
-  const mayRepeat = (isCyclic(move) && size >= 4) || hitsChosenPart(move, brief);
+  const mayRepeat = (isCyclic(move) && size >= 4) || brief.onTarget.has(move);
   const samePattern = countWhere(others, (other) => other.pattern === move.pattern);
   return (
     (samePattern === 0 || (mayRepeat && samePattern < (move.pattern === 'core' ? 3 : 2))) &&
     (brief.mode !== 'spin' || spreadsTheWork(move, others)) &&
+    (size > 2 || brief.mode === 'bodyPart' || makesACouplet(move, others)) &&
     goesWith(move, others)
   );
 }
 
+/** Draws a move that grants the first wish that can be met, by weight, among those allowed. */
 export function drawMove(
   { pool }: Brief,
   dice: Dice,
-  wish: Wish,
+  wishes: readonly Wish[],
   isAllowed: Wish,
 ): Move | undefined {
-  let left = pool.filter(({ move }) => wish(move));
   // Testing only what is drawn is far cheaper than testing the whole pool.
-  for (let drawn = dice.draw(left); drawn; drawn = dice.draw(left)) {
-    if (isAllowed(drawn.move)) return drawn.move;
-    left = left.filter((candidate) => candidate !== drawn);
+  const refused = new Set<Move>();
+  for (const wish of wishes) {
+    const left = pool.filter(({ move }) => !refused.has(move) && wish(move));
+    for (let drawn = dice.draw(left); drawn; drawn = dice.draw(left)) {
+      if (isAllowed(drawn.move)) return drawn.move;
+      refused.add(drawn.move);
+      left.splice(left.indexOf(drawn), 1);
+    }
   }
   return undefined;
 }
@@ -68,26 +79,31 @@ function shortfallSec(cast: readonly Move[], workSec: number): number {
   return workSec - supplied;
 }
 
-/** What the cast still lacks, most pressing first. */
-function wishesOf(cast: readonly Move[], size: number, shortSec: number, brief: Brief): Wish[] {
+type Progress = { cast: readonly Move[]; size: number; shortSec: number; wantsCyclic: boolean };
+
+/** What the next movement should be, most pressing first. The first that can be met is. */
+function wishesOf({ cast, size, shortSec, wantsCyclic }: Progress, brief: Brief): Wish[] {
   const placesLeft = Math.max(1, size - cast.length);
-  const missedPart = brief.bodyParts.filter(
-    (part) => !cast.some((move) => hitsChosenPart(move, { bodyParts: [part] })),
+  const missedParts = brief.bodyParts.filter(
+    (part) => !cast.some((move) => worksAny(move, [part])),
   );
-  const onTarget = countWhere(cast, (move) => hitsChosenPart(move, brief));
-  const lasts: Wish = (move) =>
-    move.caps.every((cap) => cap.most * move.unitSec >= shortSec / placesLeft);
-  const wishes: [boolean, Wish][] = [
-    [
-      missedPart.length > 0 && placesLeft > 1,
-      (move) => hitsChosenPart(move, { bodyParts: missedPart }),
-    ],
-    [isLong(brief) && !cast.some(isCyclic), isCyclic],
-    [shortSec > 0 && placesLeft === 1, (move) => lasts(move) && hitsChosenPart(move, brief)],
-    [shortSec > 0 && placesLeft === 1, lasts],
-    [brief.mode === 'bodyPart' && onTarget <= size / 2, (move) => hitsChosenPart(move, brief)],
-    [shortSec > 0 && placesLeft === 2, lasts],
-    [cast.every((move) => move.equipment.length === 0), (move) => move.equipment.length > 0],
+  const isOnTarget: Wish = (move) => brief.onTarget.has(move);
+  const needsTarget =
+    brief.mode === 'bodyPart' && countWhere(cast, isOnTarget) < Math.max(2, size - 1);
+  const isShort = shortSec > 0 && (placesLeft === 1 || isLong(brief));
+  // Early places need not carry their full share, since a later one can be cyclic work.
+  const shareSec = (shortSec / placesLeft) * (placesLeft > 2 ? 0.6 : 1);
+  const takenCaps = cast.flatMap((move) => move.caps);
+  const lasts: Wish = ({ mostSec, caps }) =>
+    mostSec >= shareSec && !caps.some((cap) => takenCaps.includes(cap));
+
+  const wishes: [isWanted: boolean, wish: Wish][] = [
+    [missedParts.length > 0 && placesLeft > 1, (move) => worksAny(move, missedParts)],
+    [wantsCyclic && !cast.some(isCyclic), isCyclic],
+    [needsTarget && isShort, (move) => isOnTarget(move) && lasts(move)],
+    [needsTarget && !(isShort && placesLeft === 1), isOnTarget],
+    [!cast.some(usesKit) && brief.picks.length < 2, usesKit],
+    [isShort, lasts],
     [true, () => true],
   ];
   return wishes.filter(([isWanted]) => isWanted).map(([, wish]) => wish);
@@ -103,11 +119,12 @@ function sizesOf({ blocks, movements }: Outline, { brief, dice, loose }: Attempt
   return { size: Math.min(most, picks + (loose ? dice.whole(0, 2) : 0)), most };
 }
 
-/** Chooses a plan's movements: the picks, then what a coach would add. */
-export function castFor(outline: Outline, attempt: Attempt): Move[] {
+/** A plan's movements: the picks, then what a coach would add. None if they cannot fill the time. */
+export function castFor(outline: Outline, attempt: Attempt): Move[] | undefined {
   const { brief, dice } = attempt;
   const { size, most } = sizesOf(outline, attempt);
   const workSec = workSecOf(outline, brief);
+  const wantsCyclic = isLong(brief) || (size > 2 && workSec > dice.between(...CYCLIC_FROM_SEC));
   const cast = [...brief.picks];
   const isAllowed: Wish = (move) =>
     outline.blocks.every((kind) => suits(kind, move)) &&
@@ -116,12 +133,11 @@ export function castFor(outline: Outline, attempt: Attempt): Move[] {
   while (cast.length < most) {
     const shortSec = shortfallSec(cast, workSec);
     if (cast.length >= size && shortSec <= 0) break;
-    let next: Move | undefined;
-    for (const wish of wishesOf(cast, size, shortSec, brief)) {
-      next ??= drawMove(brief, dice, wish, isAllowed);
-    }
+    const wishes = wishesOf({ cast, size, shortSec, wantsCyclic }, brief);
+    const next = drawMove(brief, dice, wishes, isAllowed);
     if (!next) break;
     cast.push(next);
   }
-  return cast;
+  const isHopeless = shortfallSec(cast, workSec) > workSec * HOPELESS_SHORTFALL;
+  return isHopeless && outline !== lastResort ? undefined : cast;
 }

@@ -1,4 +1,5 @@
 import type { Dice } from './dice';
+import { sumOf } from './estimate';
 import { countWhere, sortedBy } from './lists';
 import { isCyclic, type Move } from './move';
 import { MAX_REST_SHARE, restsSec } from './rules/numbers';
@@ -6,29 +7,41 @@ import type { Outline } from './rules/outlines';
 import type { Attempt } from './search';
 import type { Part } from './sizing/part';
 
+/** A fifth of an hour, and a tenth of half an hour. */
+const REST_SHARE_PER_SEC = 0.2 / 3600;
+
 /** Cyclic work leads, and movements of one pattern sit as far apart as they can. */
 function inBoardOrder(moves: readonly Move[], dice: Dice): Move[] {
   const shuffled = dice.shuffle(moves);
   const grouped = sortedBy(shuffled, (move) => {
     const alike = countWhere(moves, (other) => other.pattern === move.pattern);
     const firstAlike = shuffled.findIndex((other) => other.pattern === move.pattern);
-    return -100 * alike + (isCyclic(move) ? -10 : firstAlike);
+    return firstAlike - alike * moves.length;
   });
   // Dealing to every other place, then to the gaps, parts each group.
   const half = Math.ceil(moves.length / 2);
-  return sortedBy(grouped, (move) => {
+  const ring = sortedBy(grouped, (move) => {
     const index = grouped.indexOf(move);
     return index < half ? 2 * index : 2 * (index - half) + 1;
   });
+  const lead = Math.max(0, ring.findIndex(isCyclic));
+  return [...ring.slice(lead), ...ring.slice(0, lead)];
 }
 
-/** Hands out `count` moves at a time, least used first, so that every one gets a block. */
+/** Hands out `count` moves at a time: the least used, in company that they have not had yet. */
 function dealerOf(moves: readonly Move[], count: number, dice: Dice): () => Move[] {
-  const dealt: Move[] = [];
+  const hands: Move[][] = [];
   return () => {
-    const timesDealt = (move: Move) => countWhere(dealt, (other) => other === move);
-    const hand = sortedBy(dice.shuffle(moves), timesDealt).slice(0, count);
-    dealt.push(...hand);
+    const hand: Move[] = [];
+    const wear = (move: Move) =>
+      sumOf(hands, (past) =>
+        past.includes(move) ? 1 + countWhere(hand, (other) => past.includes(other)) / count : 0,
+      );
+    while (hand.length < Math.min(count, moves.length)) {
+      const rest = dice.shuffle(moves.filter((move) => !hand.includes(move)));
+      hand.push(...sortedBy(rest, wear).slice(0, 1));
+    }
+    hands.push(hand);
     return hand;
   };
 }
@@ -37,12 +50,14 @@ function dealerOf(moves: readonly Move[], count: number, dice: Dice): () => Move
 export const restChoicesSec = (blockCount: number, budgetSec: number): number[] =>
   restsSec.filter((sec) => sec * (blockCount - 1) <= budgetSec * MAX_REST_SHARE);
 
-function restSecFor(blockCount: number, { brief, dice }: Attempt): number {
+/** The longer the plan and the newer the athlete, the more of it is rest. */
+function restSecFor(blockCount: number, { brief, dice, loose }: Attempt): number {
   if (blockCount === 1) return 0;
-  // About a minute of rest for every three to six of work.
-  const wanted = (brief.budgetSec / blockCount) * dice.between(0.15, 0.33);
+  const usualShare = brief.budgetSec * REST_SHARE_PER_SEC + (brief.level === 'novice' ? 0.04 : 0);
+  const share = loose ? MAX_REST_SHARE : usualShare * dice.between(0.8, 1.25);
+  const wantedSec = (brief.budgetSec * share) / (blockCount - 1);
   const choices = restChoicesSec(blockCount, brief.budgetSec);
-  return sortedBy(choices, (sec) => Math.abs(sec - wanted))[0] ?? 0;
+  return sortedBy(choices, (sec) => Math.abs(sec - wantedSec))[0] ?? 0;
 }
 
 /** Spreads the cast over the outline's blocks and shares out the time. */

@@ -1,6 +1,13 @@
 import { movements, type Item, type Level, type Movement } from '@workout-timer/catalog';
 import { itemSec } from './estimate';
-import { appeal, highSkill, lineExtras, lookalikes, tabataMovements } from './rules/menu';
+import {
+  accessories,
+  appeal,
+  highSkill,
+  lineExtras,
+  lookalikes,
+  tabataMovements,
+} from './rules/menu';
 import { boardAmounts } from './rules/numbers';
 import { narrowerSets, volumeClasses, type Range } from './rules/volume';
 
@@ -13,9 +20,12 @@ export type Move = Movement & {
   amounts: readonly number[];
   set: Range;
   caps: readonly Cap[];
+  /** The work that its tightest cap allows. */
+  mostSec: number;
   /** Off limits at this level unless the athlete picks it. */
   locked: boolean;
   appeal: number;
+  accessory: boolean;
   highSkill: boolean;
   suitsTabata: boolean;
   lookalikes: readonly string[];
@@ -37,14 +47,17 @@ function readTables(level: Level): ReadonlyMap<string, Move> {
     const caps = classes.filter((row) => isIn(row.ids));
     const sizes = narrowerSets.find((row) => isIn(row.ids)) ?? caps.find((row) => row.set);
     if (!sizes?.set) throw new Error(`${id} has no row in the volume table.`);
+    const unitSec = itemSec({ movementId: id, amount: 1, unit }, level);
     return {
       ...movement,
-      unitSec: itemSec({ movementId: id, amount: 1, unit }, level),
+      unitSec,
+      mostSec: unitSec * Math.min(...caps.map((cap) => cap.most)),
       amounts: boardAmounts(movement),
       set: sizes.set[column],
       caps,
       locked: !skill && caps.some((row) => row.cap[column] === 0),
       appeal: appeal.find((row) => isIn(row.ids))?.weight[column] ?? 1,
+      accessory: isIn(accessories),
       highSkill: isIn(highSkill),
       suitsTabata: isIn(tabataMovements),
       lookalikes: lookalikes.filter(isIn).flat(),
@@ -64,6 +77,11 @@ export function movesAt(level: Level): ReadonlyMap<string, Move> {
 }
 
 export const isCyclic = (move: Move): boolean => move.pattern === 'cyclic';
+
+export const usesKit = (move: Move): boolean => move.equipment.length > 0;
+
+export const worksAny = (move: Move, parts: readonly string[]): boolean =>
+  move.bodyParts.some((part) => parts.includes(part));
 
 export const itemOf = (move: Move, amount: number): Item => ({
   movementId: move.id,

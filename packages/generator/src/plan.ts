@@ -6,7 +6,6 @@ import {
   type PlanFormat,
   type WorkoutPlan,
 } from '@workout-timer/catalog';
-import { hitsChosenPart } from './brief';
 import { unique } from './lists';
 import { notes } from './messages';
 import type { Move } from './move';
@@ -43,7 +42,7 @@ function formatOf(blocks: readonly Block[]): PlanFormat {
 function notesOf({ blocks, brief, shareOf }: Draft): string[] {
   const reasons: [boolean, string][] = [
     [
-      brief.mode === 'bodyPart' && shareOf((move) => hitsChosenPart(move, brief)) <= 0.52,
+      brief.mode === 'bodyPart' && shareOf((move) => brief.onTarget.has(move)) <= 0.52,
       notes.otherWork,
     ],
     [blocks.some(({ intervalSec = 0 }) => intervalSec > 60), notes.spaced],

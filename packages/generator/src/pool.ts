@@ -1,11 +1,12 @@
 import type { Level, LogEntry } from '@workout-timer/catalog';
-import type { Move } from './move';
-import { KIT_APPEAL, standByAppeal, standBys } from './rules/menu';
+import { usesKit, type Move } from './move';
+import { FILLER, KIT_APPEAL, MAIN_PART_APPEAL, standByAppeal, standBys } from './rules/menu';
 
-export type Candidate = { move: Move; weight: number };
+export type Candidate = { move: Move; weight: number; isStandBy: boolean };
 
 const DAY_MS = 86_400_000;
 const RECENT_DAYS = 3;
+const SMALL_POOL = 30;
 /** What is left of a movement's appeal when the athlete has just done it, or just turned it down. */
 const STALE_APPEAL = 0.02;
 
@@ -24,19 +25,25 @@ export function recentMovementIds(history: readonly LogEntry[], now: string): Se
   return ids;
 }
 
+type Taste = { level: Level; bodyParts: readonly string[]; staleIds: ReadonlySet<string> };
+
 /** The movements that may come up unasked, each weighted by how much a coach would want it. */
-export function poolOf(
-  usable: ReadonlyMap<string, Move>,
-  level: Level,
-  isStale: (id: string) => boolean,
-): Candidate[] {
+export function poolOf(usable: ReadonlyMap<string, Move>, taste: Taste): Candidate[] {
   const isOnOffer = (id: string) => Boolean(usable.get(id)?.appeal);
-  const weightOf = (move: Move) =>
-    move.appeal *
-    (move.equipment.length > 0 || move.skill ? KIT_APPEAL : 1) *
-    (standBys[move.id]?.some(isOnOffer) ? standByAppeal[level] : 1) *
-    (isStale(move.id) ? STALE_APPEAL : 1);
+
+  function candidateOf(move: Move): Candidate {
+    const isStandBy = standBys[move.id]?.some(isOnOffer) ?? false;
+    const weight =
+      // With few movements to choose from, favourites would soon be all there is.
+      (usable.size < SMALL_POOL ? Math.sqrt(move.appeal) : move.appeal) *
+      (usesKit(move) || move.skill ? KIT_APPEAL : 1) *
+      (taste.bodyParts.includes(move.bodyParts[0] ?? '') ? MAIN_PART_APPEAL : 1) *
+      (isStandBy ? standByAppeal[taste.level] : 1) *
+      (taste.staleIds.has(move.id) ? STALE_APPEAL : 1);
+    return { move, weight, isStandBy };
+  }
+
   return [...usable.values()]
-    .filter((move) => move.appeal > 0)
-    .map((move) => ({ move, weight: weightOf(move) }));
+    .map(candidateOf)
+    .filter(({ move, weight, isStandBy }) => weight > 0 && !(isStandBy && move.id === FILLER));
 }

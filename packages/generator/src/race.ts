@@ -38,7 +38,7 @@ function stationsFor(count: number, running: readonly Move[], { brief, dice }: A
     .filter((stage) => chosen.includes(stage))
     .flatMap((stage) => {
       const moves = movesFor(stage, brief);
-      const move = moves.find(({ id }) => id === stage.id || !taken.has(id)) ?? moves.at(-1);
+      const move = moves.find(({ id }) => id === stage.id || !taken.has(id)) ?? moves[0];
       if (move) taken.add(move.id);
       return move ? { stage, move } : [];
     });
@@ -56,8 +56,9 @@ function courseFor(attempt: Attempt): Course {
   const { brief, dice, number, loose } = attempt;
   const isPure = number < PURE_ATTEMPTS;
   const running = runningFor(attempt);
-  const usualPairs = brief.budgetSec / 60 / dice.between(pairMinutes.min, pairMinutes.max);
-  const pairCount = Math.round(usualPairs * (isPure ? 1 : dice.between(1, 1.6)));
+  const pairSec = 60 * dice.between(pairMinutes.min, pairMinutes.max);
+  const usualPairs = Math.min(raceStations.length, brief.budgetSec / pairSec);
+  const pairCount = Math.round(usualPairs * (isPure ? 1 : dice.between(loose ? 1 : 0.8, 1.5)));
   const pairs = stationsFor(pairCount, running, attempt).map((station, index) => [
     { stage: raceRun, move: running[index % running.length] ?? station.move },
     station,

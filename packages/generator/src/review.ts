@@ -1,10 +1,10 @@
 import { limits, type Block } from '@workout-timer/catalog';
 import { expectedAmount, isWithinCaps, roundSec } from './allowance';
-import { hitsChosenPart, movementIdsOf, type Brief } from './brief';
+import { movementIdsOf, type Brief } from './brief';
 import { isLong } from './cast';
 import { estimateSec, itemSec, sumOf } from './estimate';
 import { countWhere } from './lists';
-import { isCyclic, type Move } from './move';
+import { isCyclic, usesKit, type Move } from './move';
 import { BUDGET_TOLERANCE, emomWorkSec, MAX_MOVEMENT_SHARE, MAX_REST_SHARE } from './rules/numbers';
 import { raceRun, RUNNING_SHARE } from './rules/race';
 
@@ -59,9 +59,11 @@ type Fault = (draft: Draft) => number;
 
 const beyond = (value: number, low: number, high: number) => Math.max(0, low - value, value - high);
 
+/** Running over is the worse miss: the athlete may not have the time. */
 const offBudget: Fault = (draft) => {
   const isRaced = draft.blocks.some((block) => block.format === 'forTime');
-  return 2 * missOf(draft) + (isRaced && missOf(draft) > 0.045 ? 1.5 : 0);
+  const cost = !isRaced && draft.sec > draft.brief.budgetSec ? 8 : 2;
+  return cost * missOf(draft) + (isRaced && missOf(draft) > 0.045 ? 1.5 : 0);
 };
 
 const lopsidedRound: Fault = ({ blocks, brief: { level } }) =>
@@ -78,16 +80,30 @@ const idleMinutes: Fault = ({ blocks, brief: { level } }) =>
     return (4 * beyond(fullness, 0.65, Infinity)) / blocks.length;
   });
 
-const oddSets: Fault = ({ blocks, brief }) =>
+/** Sets too small to be worth starting, or too large to repeat. */
+const oddSets: Fault = ({ blocks, brief: { usable, level } }) =>
   sumOf(blocks, ({ format, rounds, repScheme, items }) => {
     if (repScheme || format === 'tabata') return 0;
     const isDoneOnce = format === 'forTime' && rounds === 1;
-    const odd = countWhere(items, ({ movementId, amount }) => {
-      const [min, max] = brief.usable.get(movementId)?.set ?? [amount, amount];
-      return amount < min * 0.7 || (amount > max && !isDoneOnce);
+    const oddness = sumOf(items, (item) => {
+      const [min, max] = usable.get(item.movementId)?.set ?? [0, Infinity];
+      const fillsItsMinute = format === 'emom' && itemSec(item, level) >= emomWorkSec[level] * 0.7;
+      const smallness = fillsItsMinute ? 1 : min / item.amount;
+      return beyond(Math.max(smallness, isDoneOnce ? 1 : item.amount / max), 0, 1);
     });
-    return (0.4 * odd) / blocks.length;
+    return (2 * oddness) / blocks.length;
   });
+
+const kitLeftIdle: Fault = ({ shareOf, brief: { mode, pool } }) => {
+  return mode === 'spin' && pool.some(({ move }) => usesKit(move)) && !shareOf(usesKit) ? 1 : 0;
+};
+
+const standBys: Fault = ({ ids, brief: { pool, picks, level } }) =>
+  (level === 'novice' ? 0.1 : 0.3) *
+  countWhere(
+    pool,
+    ({ move, isStandBy }) => isStandBy && ids.includes(move.id) && !picks.includes(move),
+  );
 
 const shadowBoxing: Fault = ({ shareOf, brief }) =>
   brief.picks.some(({ id }) => id === 'shadow-boxing')
@@ -104,7 +120,7 @@ const cyclicBalance: Fault = ({ shareOf, brief }) =>
 
 const offTarget: Fault = ({ shareOf, brief }) => {
   if (brief.mode !== 'bodyPart') return 0;
-  const share = shareOf((move) => hitsChosenPart(move, brief));
+  const share = shareOf((move) => brief.onTarget.has(move));
   return share > 0.52 ? 0 : 1 + 4 * (0.52 - share);
 };
 
@@ -151,6 +167,8 @@ const workoutFaults = [
   lopsidedRound,
   idleMinutes,
   oddSets,
+  kitLeftIdle,
+  standBys,
   cyclicBalance,
   offTarget,
   uninvited,

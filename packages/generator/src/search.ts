@@ -13,9 +13,9 @@ export type Attempt = {
 };
 
 /** The search is bounded, which is what keeps a plan inside half a frame. */
-const ATTEMPTS = { strict: 12, toImprove: 20, toFindAny: 40 };
+const ATTEMPTS = { strict: 12, toImprove: 16, toFindAny: 32 };
 /** The faults that are put up with at first, and how many more after each attempt. */
-const PATIENCE = { first: 0.2, perAttempt: 0.025 };
+const PATIENCE = { first: 0.2, perAttempt: 0.04 };
 
 /** Drafts plans until one is good enough, and otherwise gives the sound one with the fewest faults. */
 export function bestDraft(

@@ -1,11 +1,11 @@
 import type { Block, WorkoutPlan } from '@workout-timer/catalog';
-import { briefOf, hitsChosenPart, movementIdsOf, type Brief, type PlanRequest } from './brief';
+import { briefOf, movementIdsOf, type Brief, type PlanRequest } from './brief';
 import { drawMove, mayJoin, suits } from './cast';
 import { diceFrom } from './dice';
 import { estimateSec, sumOf } from './estimate';
 import { allDefined } from './lists';
 import { messages } from './messages';
-import type { Move } from './move';
+import { worksAny, type Move } from './move';
 import { planOf, type PlanResult } from './plan';
 import { movesFor, sizeCourse } from './race';
 import { goesWith, spreadsTheWork } from './rules/company';
@@ -68,15 +68,12 @@ function likeMove(
     (move.pattern === old.pattern
       ? goesWith(move, others)
       : mayJoin(move, others, others.length + 1, brief));
-  const keepsTarget = (move: Move) => hitsChosenPart(move, brief) || !hitsChosenPart(old, brief);
+  const keepsTarget = (move: Move) => brief.onTarget.has(move) || !brief.onTarget.has(old);
   const samePattern = (move: Move) => move.pattern === old.pattern;
-  const sameParts = (move: Move) => move.bodyParts.some((part) => old.bodyParts.includes(part));
-  const isRelated = (move: Move) => samePattern(move) || sameParts(move);
+  const isRelated = (move: Move) => samePattern(move) || worksAny(move, old.bodyParts);
 
-  const closest = loose
-    ? undefined
-    : drawMove(brief, dice, (move) => samePattern(move) && keepsTarget(move), isAllowed);
-  return closest ?? drawMove(brief, dice, isRelated, isAllowed);
+  const isClosest = (move: Move) => samePattern(move) && keepsTarget(move);
+  return drawMove(brief, dice, loose ? [isRelated] : [isClosest, isRelated], isAllowed);
 }
 
 function workoutWithout(

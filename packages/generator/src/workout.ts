@@ -1,14 +1,18 @@
+import type { Block } from '@workout-timer/catalog';
 import type { Brief } from './brief';
-import { castFor, suits } from './cast';
+import { castFor, isLong, suits } from './cast';
 import type { Dice } from './dice';
-import { layOut } from './layout';
+import { estimateSec } from './estimate';
+import { layOut, restChoicesSec } from './layout';
 import type { Draft } from './review';
 import { lastResort, outlines, type Outline } from './rules/outlines';
 import { bestDraft, type Attempt } from './search';
-import { sizeParts } from './sizing';
+import { sizeParts, withRestAfter } from './sizing';
 
 /** Without a few tries each, the outlines that are easiest to fill would crowd out the rest. */
-const TRIES_PER_OUTLINE = 3;
+const TRIES_PER_OUTLINE = 4;
+/** Long outlines fail mostly for want of volume, which another try will not find. */
+const TRIES_PER_LONG_OUTLINE = 2;
 
 function outlinesFor({ request: { budgetMin }, picks }: Brief): Outline[] {
   return outlines.filter(
@@ -21,17 +25,36 @@ function outlinesFor({ request: { budgetMin }, picks }: Brief): Outline[] {
   );
 }
 
-const build = (outline: Outline, attempt: Attempt) =>
-  sizeParts(layOut(outline, castFor(outline, attempt), attempt), attempt);
+/** Clock blocks come in whole minutes, so only their rests can close the gap to the budget. */
+function withFittedRests(blocks: Block[], { budgetSec, level }: Brief): Block[] {
+  const isAdjustable = ({ format }: Block) => format === 'amrap' || format === 'emom';
+  if (blocks.length === 1 || !blocks.every(isAdjustable)) return blocks;
+  const versions = restChoicesSec(blocks.length, budgetSec).map((restAfterSec) =>
+    withRestAfter(
+      blocks.map((block) => ({ ...block, restAfterSec })),
+      0,
+    ),
+  );
+  return (
+    versions.filter((each) => estimateSec(each, level) <= budgetSec).at(-1) ?? versions[0] ?? blocks
+  );
+}
+
+function build(outline: Outline, attempt: Attempt): Block[] | undefined {
+  const cast = castFor(outline, attempt);
+  const blocks = cast && sizeParts(layOut(outline, cast, attempt), attempt);
+  return blocks && withFittedRests(blocks, attempt.brief);
+}
 
 /** Spin, Body Part and Movement: choose an outline, cast it, lay it out and size it. */
 export function draftWorkout(brief: Brief, dice: Dice): Draft | undefined {
   const choices = outlinesFor(brief);
+  const tries = isLong(brief) ? TRIES_PER_LONG_OUTLINE : TRIES_PER_OUTLINE;
   let untried = choices;
   let outline: Outline | undefined;
 
   const draft = bestDraft(brief, dice, (attempt) => {
-    if (attempt.number % TRIES_PER_OUTLINE === 0 || attempt.loose) {
+    if (attempt.number % tries === 0 || attempt.loose) {
       outline = dice.draw(untried);
       untried = untried.length > 1 ? untried.filter((other) => other !== outline) : choices;
     }

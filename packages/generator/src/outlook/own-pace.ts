@@ -20,9 +20,9 @@ const PRIOR_RESULTS = 2;
 /** Only a finished For Time or a single AMRAP shows a pace; other formats set it. */
 function showsPace({ deleted, partial, planSnapshot, scoreTimeSec, scoreRounds }: LogEntry) {
   if (deleted || partial) return false;
-  const [first, second] = planSnapshot.blocks;
-  if (first?.format === 'amrap') return !second && !hasMaxReps(first) && scoreRounds !== undefined;
-  return first?.format === 'forTime' && scoreTimeSec !== undefined;
+  const { blocks, format } = planSnapshot;
+  if (format === 'amrap') return scoreRounds !== undefined && !blocks.some(hasMaxReps);
+  return scoreTimeSec !== undefined && blocks[0]?.format === 'forTime';
 }
 
 /** One pass that keeps a short list, since sorting a whole log for its top is what would be slow. */

@@ -13,6 +13,8 @@ const atMostOne =
   (move, others) =>
     !is(move) || !others.some(is);
 
+const isLift = ({ implement }: Move) => implement === 'barbell' || implement === 'dumbbell';
+
 const sharesLoadWell = ({ implement, loadRx }: Move, other: Move) => {
   if (!loadRx || !other.loadRx || implement !== other.implement) return true;
   const ratio = loadRx.intermediate / other.loadRx.intermediate;
@@ -26,12 +28,22 @@ const companyRules: readonly Rule[] = [
   atMostOne((move) => move.pattern === 'hinge' && move.implement !== undefined),
   atMostOne((move) => move.unit === 'seconds' && !isCyclic(move)),
   (move, others) => others.every((other) => sharesLoadWell(move, other)),
+  // At most two lifts, and with the same implement: the bar or the dumbbells.
+  (move, others) => {
+    const lifts = isLift(move) ? others.filter(isLift) : [];
+    return lifts.length < 2 && lifts.every((lift) => lift.implement === move.implement);
+  },
   (move, others) =>
     move.equipment.every((id) => others.some((other) => other.equipment.includes(id))) ||
     unique([move, ...others].flatMap(({ equipment }) => equipment)).length <= MAX_EQUIPMENT,
 ];
 
 export const goesWith: Rule = (move, others) => companyRules.every((rule) => rule(move, others));
+
+/** Two movements carry a whole workout only if both are real work, and each rests the other. */
+export const makesACouplet: Rule = (move, others) =>
+  !move.accessory &&
+  others.every((other) => !other.accessory && other.bodyParts[0] !== move.bodyParts[0]);
 
 /** Spin's rule, which is never relaxed. */
 export const spreadsTheWork: Rule = (move, others) =>

@@ -19,11 +19,12 @@ export const appeal: readonly { weight: readonly [novice: number, intermediate: 
   // Too easy to be worth a stronger athlete's time.
   { weight: [2, 0, 0], ids: ['knee-push-up'] },
   { weight: [1, 0.5, 0.2], ids: ['glute-bridge', 'superman', 'wall-sit', 'side-plank'] },
-  { weight: [0.2, 0.2, 0.1], ids: ['shadow-boxing'] },
+  { weight: [0.6, 0.3, 0.1], ids: ['shadow-boxing'] },
   { weight: [0, 0, 0], ids: ['backward-run'] },
 ];
 
-const realCardio: Ids = ['run', 'row', 'ski-erg', 'air-bike', 'single-under'];
+const machinesAndRunning: Ids = ['run', 'row', 'ski-erg', 'air-bike'];
+const realCardio: Ids = [...machinesAndRunning, 'single-under'];
 
 /** Stand-bys, which give way when the athlete can do one of the movements they stand by for. */
 export const standBys: Partial<Record<string, Ids>> = {
@@ -36,14 +37,19 @@ export const standBys: Partial<Record<string, Ids>> = {
   superman: ['deadlift', 'dumbbell-deadlift', 'russian-kettlebell-swing', 'back-extension'],
   'jumping-jack': realCardio,
   'high-knees': realCardio,
-  'shadow-boxing': realCardio,
+  'shadow-boxing': machinesAndRunning,
 };
+
+/** A stand-by that never comes up once it has given way. */
+export const FILLER: MovementId = 'shadow-boxing';
 
 /** What is left of a stand-by's appeal once it has given way. */
 export const standByAppeal: ByLevel<number> = { novice: 0.3, intermediate: 0.1, advanced: 0.01 };
 
 /** People who own kit want to use it. */
 export const KIT_APPEAL = 3;
+/** In Body Part, for a movement that is mainly for a chosen part and does not merely use it. */
+export const MAIN_PART_APPEAL = 4;
 
 /** Near enough the same exercise: a plan has at most one of each row. */
 // prettier-ignore
@@ -68,6 +74,13 @@ export const lookalikes: readonly Ids[] = [
   ['high-knees', 'mountain-climber'],
   ['row', 'ski-erg'],
   ['run', 'backward-run'],
+];
+
+/** Good beside harder work, but too slight to be half of a workout. */
+// prettier-ignore
+export const accessories: Ids = [
+  'glute-bridge', 'superman', 'back-extension', 'plank', 'side-plank', 'hollow-hold', 'wall-sit',
+  'jumping-jack', 'high-knees', 'shadow-boxing',
 ];
 
 // prettier-ignore

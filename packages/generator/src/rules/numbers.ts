@@ -1,14 +1,18 @@
 import type { ByLevel, Movement } from '@workout-timer/catalog';
 
-const smallReps = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12];
-const reps = [...smallReps, 15, 18, 20, 25, 30, 35, 40, 50, 60, 75, 100];
-const evenReps = [2, 4, 6, 8, 10, 12, 14, 16, 20, 24, 30, 40, 50, 60, 80, 100];
-const seconds = [10, 15, 20, 30, 40, 45, 60, 90, 120, 150, 180, 240, 300, 360];
+// prettier-ignore
+const reps = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 21, 25, 30, 35, 40, 45, 50, 60, 75, 80, 100];
+const evenReps = [2, 4, 6, 8, 10, 12, 14, 16, 18, 20, 24, 30, 40, 50, 60, 80, 100];
+const quickReps = [10, 15, 20, 25, 30, 35, 40, 45, 50, 60, 75, 80, 100];
+const seconds = [10, 15, 20, 25, 30, 35, 40, 45, 60, 90, 120, 150, 180, 240, 300, 360];
 const floorMeters = [5, 10, 15, 20, 25, 30, 40, 50, 60, 80, 100];
-const runMeters = [100, 200, 300, 400, 500, 600, 800, 1000, 1200, 1600, 2000];
+const runMeters = [100, 200, 300, 400, 500, 600, 700, 800, 1000, 1200, 1600, 2000];
 const ergMeters = [50, 100, 150, 200, 250, 300, 350, 400, 500, 600, 750, 1000, 1500, 2000];
 
 const ownAmounts: Record<string, readonly number[]> = {
+  'jumping-jack': quickReps,
+  'single-under': quickReps,
+  'double-under': quickReps,
   run: runMeters,
   'backward-run': runMeters,
   row: ergMeters,
@@ -47,14 +51,24 @@ export const ladders: readonly (readonly number[])[] = [
   [20, 18, 16, 14, 12, 10, 8, 6, 4, 2],
 ];
 
-export const roundCounts = [2, 3, 4, 5, 6, 7, 8, 10];
+/** Each with how reluctant a coach is to write it: 3, 4 and 5 rounds are the classics. */
+export const roundCounts = [
+  { rounds: 2, reluctance: 0.2 },
+  { rounds: 3, reluctance: 0 },
+  { rounds: 4, reluctance: 0 },
+  { rounds: 5, reluctance: 0 },
+  { rounds: 6, reluctance: 0.15 },
+  { rounds: 7, reluctance: 0.35 },
+  { rounds: 8, reluctance: 0.25 },
+  { rounds: 10, reluctance: 0.2 },
+];
 
 /** Seconds of work in one minute of an EMOM. */
 export const emomWorkSec: ByLevel<number> = { novice: 35, intermediate: 40, advanced: 45 };
 
 export const TABATA_REST_SEC = 60;
 /** The rests that a coach calls between blocks. */
-export const restsSec = [120, 180, 240, 300];
+export const restsSec = [120, 180, 240, 300, 360];
 
 /** Of the whole plan. */
 export const MAX_REST_SHARE = 0.25;

@@ -4,7 +4,7 @@ export type RaceStage = {
   id: MovementId;
   /** The amount on race day. */
   dose: number;
-  /** For missing kit, best first. The last needs none. */
+  /** For missing kit, best first. At least one needs none. */
   standIns: readonly MovementId[];
 };
 
@@ -18,12 +18,12 @@ export const raceRun: RaceStage = {
 // prettier-ignore
 export const raceStations: readonly RaceStage[] = [
   { id: 'ski-erg', dose: 1000, standIns: ['ball-slam', 'russian-kettlebell-swing', 'row', 'single-under', 'jumping-jack'] },
-  { id: 'sled-push', dose: 50, standIns: ['walking-lunge', 'box-step-up', 'wall-sit'] },
+  { id: 'sled-push', dose: 50, standIns: ['walking-lunge'] },
   { id: 'sled-pull', dose: 50, standIns: ['ring-row', 'dumbbell-row', 'band-row', 'bear-crawl'] },
   { id: 'burpee-broad-jump', dose: 80, standIns: ['burpee'] },
   { id: 'row', dose: 1000, standIns: ['air-bike', 'ski-erg', 'sumo-deadlift-high-pull', 'mountain-climber'] },
   { id: 'farmers-carry', dose: 200, standIns: ['dumbbell-deadlift', 'plank'] },
-  { id: 'sandbag-lunge', dose: 100, standIns: ['walking-lunge', 'box-step-up', 'goblet-squat', 'jump-squat'] },
+  { id: 'sandbag-lunge', dose: 100, standIns: ['walking-lunge', 'box-step-up'] },
   { id: 'wall-ball', dose: 100, standIns: ['dumbbell-thruster', 'thruster', 'goblet-squat', 'air-squat'] },
 ];
 

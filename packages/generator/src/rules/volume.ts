@@ -92,6 +92,7 @@ export const narrowerSets: readonly { set: PerLevel<Range>; ids: readonly string
   { set: [[20, 30], [25, 60], [30, 100]], ids: ['double-under'] },
   { set: [[20, 40], [30, 60], [30, 60]], ids: ['plank', 'side-plank', 'wall-sit'] },
   { set: [[15, 20], [20, 40], [30, 45]], ids: ['hollow-hold'] },
+  { set: [[10, 20], [10, 25], [15, 30]], ids: ['bear-crawl', 'broad-jump'] },
   { set: always(200, 400), ids: ['backward-run'] },
 ];
 

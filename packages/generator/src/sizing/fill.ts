@@ -1,31 +1,35 @@
+import { sumOf } from '../estimate';
+
 /** An amount to be chosen, from `choices` in rising order. */
 export type Dial = { choices: readonly number[]; aim: number; unitSec: number };
 
+/** A dial at one of its choices, with what the next step up would mean. */
+function turnedTo(dial: Dial, step: number) {
+  const amount = dial.choices[step] ?? 0;
+  const next = dial.choices[step + 1] ?? Infinity;
+  return { dial, step, amount, stepSec: (next - amount) * dial.unitSec, fullness: next / dial.aim };
+}
+
 /**
- * Amounts whose time adds up as near to the target as the choices allow. From the smallest, it
- * keeps raising whichever is furthest below its aim, so the round grows in proportion.
+ * Amounts whose time adds up as near to the target as the choices allow. It keeps raising
+ * whichever is furthest below its aim, so that the round grows in proportion.
  */
 export function fill(dials: readonly Dial[], targetSec: number): number[] | undefined {
   if (dials.some((dial) => dial.choices.length === 0)) return undefined;
-  const states = dials.map((dial) => ({ dial, step: 0, amount: dial.choices[0] ?? 0 }));
-  let leftSec = states.reduce((sec, { dial, amount }) => sec - amount * dial.unitSec, targetSec);
+  // Starting from a share of the aims that cannot overshoot saves most of the steps.
+  const spareSec = targetSec - sumOf(dials, (dial) => (dial.choices[0] ?? 0) * dial.unitSec);
+  const headStart = spareSec / sumOf(dials, (dial) => dial.aim * dial.unitSec);
+  const settings = dials.map((dial) => {
+    const passed = dial.choices.filter((choice) => choice <= dial.aim * headStart).length;
+    return turnedTo(dial, Math.max(0, passed - 1));
+  });
 
+  let leftSec = targetSec - sumOf(settings, ({ dial, amount }) => amount * dial.unitSec);
   for (;;) {
-    let raised: (typeof states)[number] | undefined;
-    let raisedTo = 0;
-    let lowestFullness = Infinity;
-    for (const state of states) {
-      const next = state.dial.choices[state.step + 1];
-      const comesCloser = next && (next - state.amount) * state.dial.unitSec < 2 * leftSec;
-      if (comesCloser && next / state.dial.aim < lowestFullness) {
-        raised = state;
-        raisedTo = next;
-        lowestFullness = next / state.dial.aim;
-      }
-    }
-    if (!raised) return states.map((state) => state.amount);
-    leftSec -= (raisedTo - raised.amount) * raised.dial.unitSec;
-    raised.amount = raisedTo;
-    raised.step += 1;
+    const closer = settings.filter(({ stepSec }) => stepSec < 2 * leftSec);
+    if (closer.length === 0) return settings.map(({ amount }) => amount);
+    const emptiest = closer.reduce((a, b) => (b.fullness < a.fullness ? b : a));
+    leftSec -= emptiest.stepSec;
+    settings[settings.indexOf(emptiest)] = turnedTo(emptiest.dial, emptiest.step + 1);
   }
 }

@@ -1,6 +1,5 @@
 import type { Block } from '@workout-timer/catalog';
 import { allowanceOf, spentOn } from '../allowance';
-import { hitsChosenPart } from '../brief';
 import { isLong } from '../cast';
 import { estimateSec, sumOf } from '../estimate';
 import { repeated } from '../lists';
@@ -28,9 +27,9 @@ const CYCLIC_TO_OTHER = 0.75;
 
 /** The middle of a movement's set range, varied so that no two plans come out alike. */
 function aimOf(move: Move, { brief, dice }: Attempt): number {
-  const usual = Math.sqrt(move.set[0] * move.set[1]) * dice.between(0.8, 1.25);
+  const usual = Math.sqrt(move.set[0] * move.set[1]) * dice.between(0.7, 1.4);
   if (brief.mode !== 'bodyPart') return usual;
-  return usual * (hitsChosenPart(move, brief) ? EMPHASIS.chosen : EMPHASIS.other);
+  return usual * (brief.onTarget.has(move) ? EMPHASIS.chosen : EMPHASIS.other);
 }
 
 function withCyclicShare(stations: readonly Station[]): readonly Station[] {

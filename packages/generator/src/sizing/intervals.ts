@@ -6,6 +6,8 @@ import type { Attempt } from '../search';
 import type { Sizer, Station } from './part';
 
 const MIN_CYCLES = 3;
+/** Any set this near to the largest that fits is a good one. */
+const FULL_SET = 0.78;
 const SPACED_STEP_SEC = 15;
 
 /** The set for an interval that is done `times` times and may hold `workSec` of work. */
@@ -21,8 +23,8 @@ function setOf(
   const least = mayBeSmall ? 0 : Math.min(min, timeAllows * 0.7);
   const most = Math.min(max, timeAllows, allowance / times);
   const choices = move.amounts.filter((amount) => amount >= least && amount <= most);
-  const wanted = timeAllows * dice.between(0.75, 1.1);
-  const amount = choices.filter((choice) => choice <= wanted).at(-1) ?? choices[0];
+  const full = choices.filter((choice) => choice >= (choices.at(-1) ?? 0) * FULL_SET);
+  const amount = full[dice.whole(0, full.length - 1)];
   return amount === undefined ? undefined : itemOf(move, amount);
 }
 

@@ -10,22 +10,19 @@ import { fill } from './fill';
 import type { Part, Sizer, Station } from './part';
 
 /** Near enough to stop looking for better amounts. */
-const CLOSE_ENOUGH = 0.025;
-const TYPICAL_ROUNDS = 4.5;
+const CLOSE_ENOUGH = 0.03;
+const TYPICAL_ROUNDS = 4;
 /** The rounds that make an AMRAP neither a chipper nor a blur. */
 const AMRAP_ROUNDS = { min: 3, max: 10 };
 /** How far an AMRAP's round may come out short of the length that its caps were shared for. */
-const AMRAP_SLACK = 0.96;
+const AMRAP_SLACK = 0.97;
 /** A ladder's top rung, as a multiple of the largest ordinary set. */
 const LADDER_STRETCH = 1.8;
 
 const setRange = (move: Move): Range => move.set;
 
 /** A movement that is done once may be several sets' worth, which the athlete breaks up. */
-export const longSetRange = ({ set: [min, max], unit }: Move): Range => [
-  min,
-  max * (unit === 'seconds' ? 2 : 4),
-];
+export const longSetRange = ({ set: [min, max] }: Move): Range => [min, max * 3];
 
 const aimSec = (stations: readonly Station[]) =>
   sumOf(stations, ({ move, aim }) => aim * move.unitSec);
@@ -52,13 +49,17 @@ export const sizeRounds: Sizer = (part, stations, attempt) => {
   // Halfway between the count that usual sets would need and the count that coaches like.
   const wanted = Math.sqrt((part.sec / aimSec(stations)) * TYPICAL_ROUNDS);
   const keptRounds = part.kept?.[0]?.rounds;
-  const counts = keptRounds
-    ? [keptRounds]
-    : sortedBy(roundCounts, (count) => Math.abs(Math.log(count / wanted))).slice(0, 4);
+  const liked = sortedBy(
+    roundCounts,
+    ({ rounds, reluctance }) => Math.abs(Math.log(rounds / wanted)) + reluctance,
+  );
+  const counts = keptRounds ? [keptRounds] : liked.slice(0, 4).map(({ rounds }) => rounds);
 
+  // Aiming a touch off keeps the same movements from always getting the same amounts.
+  const sec = part.sec * attempt.dice.between(1 - CLOSE_ENOUGH, 1 + CLOSE_ENOUGH / 2);
   const tried: Block[] = [];
   for (const rounds of counts) {
-    const items = roundOf(stations, { rounds, sec: part.sec / rounds, rangeOf: setRange }, attempt);
+    const items = roundOf(stations, { rounds, sec: sec / rounds, rangeOf: setRange }, attempt);
     if (!items) continue;
     const block: Block = { format: 'forTime', rounds, restAfterSec: 0, items };
     if (missOf(block, part, attempt) <= CLOSE_ENOUGH) return [block];
@@ -101,9 +102,11 @@ export const sizeAmrap: Sizer = (part, stations, attempt) => {
   const durationSec = Math.round(part.sec / 60) * 60;
   const longestSec = durationSec / (attempt.loose ? 2 : AMRAP_ROUNDS.min);
   const kept = part.kept?.[0];
-  const usualSec = Math.max(aimSec(stations), durationSec / AMRAP_ROUNDS.max);
-  // Fewer, longer rounds help where even the smallest set is too much of a capped movement.
-  const lengths = kept ? [roundSec(kept, level)] : [usualSec, usualSec * 1.5, usualSec * 0.7];
+  // The round must be long enough that even the smallest sets stay within their caps.
+  const mostSets = Math.min(...stations.map(({ move, allowance }) => allowance / move.set[0]));
+  const mostRounds = Math.min(AMRAP_ROUNDS.max, (mostSets * AMRAP_SLACK) / AMRAP_MARGIN - 0.01);
+  const usualSec = Math.max(aimSec(stations), durationSec / mostRounds);
+  const lengths = kept ? [roundSec(kept, level)] : [usualSec, usualSec * 1.2, usualSec * 0.7];
 
   for (const length of lengths) {
     const sec = Math.min(length, longestSec);
