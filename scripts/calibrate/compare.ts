@@ -1,5 +1,5 @@
 import { levels, type Block, type Level, type Reference } from '@workout-timer/catalog';
-import { predictorOf, sumOf, type PaceModel } from '@workout-timer/generator';
+import { predictorOf, type PaceModel } from '@workout-timer/generator';
 
 type Referenced = Pick<Reference, 'measure' | 'given'> & { blocks: readonly Block[] };
 export type Band = readonly [number, number];
@@ -11,18 +11,11 @@ export const clampTo = (value: number, [low, high]: Band): number =>
   Math.min(Math.max(value, low), high);
 
 /** The score that a model expects, in the reference's own measure. */
-export function predictedScore(
+export const predictedScore = (
   model: PaceModel,
   { blocks, measure }: Referenced,
   level: Level,
-): number {
-  const predictor = predictorOf(model, level, 'men');
-  if (measure === 'sec') return predictor.sec(blocks);
-  return sumOf(blocks, (block) => {
-    const maxSets = block.items.filter((item) => item.maxReps).length;
-    return predictor.rounds(block) * (measure === 'reps' ? maxSets * predictor.maxSetReps : 1);
-  });
-}
+): number => predictorOf(model, level, 'men').score(blocks, measure);
 
 /** A prediction beside each figure that the source gives. `miss` is 0 inside a band, 0.1 at 10% over. */
 export function compare(model: PaceModel, reference: Referenced) {

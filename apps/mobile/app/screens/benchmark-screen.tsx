@@ -1,5 +1,29 @@
+import { Button } from '@workout-timer/app-core/components/button';
+import { benchmarkById } from '@workout-timer/catalog';
+import Play from 'lucide-react-native/icons/play';
 import { Screen } from '@/src/components/screen';
+import { BenchmarkDetail } from '@/src/features/benchmarks/ui/benchmark-detail';
+import { useStartWorkout } from '@/src/features/clock/hooks/use-start-workout';
+import type { ScreenProps } from '@/src/lib/routes';
 
-export function BenchmarkScreen() {
-  return <Screen title="Benchmark">{null}</Screen>;
+export function BenchmarkScreen({ route }: ScreenProps<'Benchmark'>) {
+  const startWorkout = useStartWorkout();
+  const benchmark = benchmarkById(route.params.benchmarkId);
+  if (!benchmark) return <Screen title="Benchmark not found">{null}</Screen>;
+  return (
+    <Screen
+      title={benchmark.name}
+      scroll={false}
+      footer={
+        <Button
+          variant="primary"
+          label="Lock In"
+          icon={Play}
+          onPress={() => startWorkout(benchmark.plan)}
+        />
+      }
+    >
+      <BenchmarkDetail benchmark={benchmark} />
+    </Screen>
+  );
 }

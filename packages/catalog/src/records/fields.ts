@@ -34,7 +34,19 @@ export const loadKgSchema = v.pipe(
   v.minValue(limits.loadKg.min),
   v.maxValue(limits.loadKg.max),
 );
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+/** The pattern alone admits forms that `Date` cannot read, such as a "+01" offset. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+);
+
+/** `Date.UTC` rolls 31 February over into March. */
+function isRealDay(day: string): boolean {
+  const [year = 0, month = 0, date = 0] = day.split('-').map(Number);
+  return date <= 28 || new Date(Date.UTC(year, month - 1, date)).getUTCDate() === date;
+}
 
 /** A calendar day, YYYY-MM-DD. */
-export const daySchema = v.pipe(v.string(), v.isoDate());
+export const daySchema = v.pipe(v.string(), v.isoDate(), v.check(isRealDay));

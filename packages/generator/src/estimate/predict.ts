@@ -8,6 +8,7 @@ import {
   type Item,
   type Level,
   type LoadStandard,
+  type Reference,
 } from '@workout-timer/catalog';
 import { levelFactor, paceOf, planSec, sumOf, totalAmount } from './formula';
 
@@ -69,12 +70,19 @@ export function predictorOf(model: PaceModel, level: Level, loadStandard: LoadSt
     return guess;
   }
 
-  return {
-    maxSetReps,
-    rounds,
-    sec: (blocks: readonly Block[]) =>
-      planSec(blocks, (block) => workSec(block) + recoverySec(block)),
-  };
+  const sec = (blocks: readonly Block[]) =>
+    planSec(blocks, (block) => workSec(block) + recoverySec(block));
+
+  /** The likely result in seconds, in rounds, or in the reps of the sets to failure. */
+  function score(blocks: readonly Block[], measure: Reference['measure']): number {
+    if (measure === 'sec') return sec(blocks);
+    return sumOf(blocks, (block) => {
+      const maxSets = block.items.filter((item) => item.maxReps).length;
+      return rounds(block) * (measure === 'reps' ? maxSets * maxSetReps : 1);
+    });
+  }
+
+  return { sec, rounds, score };
 }
 
 export const fittedModel: PaceModel = { ...pacing, paceOf };
