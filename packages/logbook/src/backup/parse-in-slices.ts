@@ -1,7 +1,7 @@
 import { BackupError } from './backup-error';
 import type { Job } from './slices';
 
-/** A backup is nine levels deep. Hermes parses by recursion, and gives up at a few hundred. */
+/** A backup is about ten levels deep. Far deeper text could overflow a parser's stack. */
 const MAX_DEPTH = 32;
 /** The file is level 1, its lists are level 2, and their records are level 3. */
 const RECORD_DEPTH = 3;

@@ -24,16 +24,28 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** A damaged value comes back as one unreadable record: its text. */
+/** One record to a line, so that damage to a value costs only the lines that it touched. */
+export function pack(records: StoredRecords): string | undefined {
+  if (records.length === 0) return undefined;
+  const lines = records.map((record) => JSON.stringify(record)).join(',\n');
+  return `{"version":${FORMAT_VERSION},"records":[\n${lines}\n]}`;
+}
+
+const intactRecords = (text: string) =>
+  text
+    .split('\n')
+    .slice(1)
+    .map((line) => parseJson(line.replace(/,$/, '')))
+    .filter((record) => record !== undefined);
+
+/** A damaged value gives its intact records, then its whole text as one unreadable record. */
 export function unpack(text: string | undefined): StoredRecords | 'newer' {
   if (text === undefined) return [];
   const value = parseJson(text);
   if (v.is(storedSchema, value)) return value.records;
-  return v.is(newerSchema, value) ? 'newer' : [text];
+  if (v.is(newerSchema, value)) return 'newer';
+  return [...intactRecords(text), text];
 }
-
-export const pack = (records: StoredRecords): string | undefined =>
-  records.length === 0 ? undefined : JSON.stringify({ version: FORMAT_VERSION, records });
 
 /** Sorts what a key holds into what this release can read and what it cannot. */
 export function checkStored<T>(

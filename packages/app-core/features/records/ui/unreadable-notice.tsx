@@ -1,7 +1,7 @@
 import type { Unreadable } from '@workout-timer/logbook';
-import { useSyncExternalStore } from 'react';
+import { Button } from '../../../components/button';
 import { Notice } from '../../../components/notice';
-import { unreadableReport } from '../data/unreadable-report';
+import { useUnreadable } from '../hooks/use-unreadable';
 
 const messages: Record<Unreadable['reason'], string> = {
   damaged:
@@ -12,11 +12,19 @@ const messages: Record<Unreadable['reason'], string> = {
     'This device could not read some saved data, so the log and exports may have gaps. Close the app and open it again.',
 };
 
-/** Says what stored data could not be read. Shows nothing when all of it could. */
-export function UnreadableNotice() {
-  const unreadable = useSyncExternalStore(unreadableReport.subscribe, unreadableReport.all);
-  const reasons = new Set(unreadable.map(({ reason }) => reason));
-  return [...reasons].map((reason) => (
-    <Notice key={reason} kind="error" message={messages[reason]} />
-  ));
+/**
+ * Says what stored data could not be read, and shows nothing when all of it could. Damage does not
+ * heal, so its message can be dismissed, except where it is `lasting`.
+ */
+export function UnreadableNotice({ lasting = false }) {
+  const { reasons, isDamageSeen, markDamageSeen } = useUnreadable();
+  return reasons.map((reason) => {
+    const isDismissible = reason === 'damaged' && !lasting;
+    if (isDismissible && isDamageSeen) return null;
+    return (
+      <Notice key={reason} kind="error" message={messages[reason]}>
+        {isDismissible && <Button label="Dismiss" onPress={markDamageSeen} />}
+      </Notice>
+    );
+  });
 }

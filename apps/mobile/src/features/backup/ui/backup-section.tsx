@@ -14,7 +14,7 @@ export function BackupSection() {
   const isBusy = progress !== undefined;
   return (
     <Card title="Your data" hint="There is no account. An export is your backup.">
-      <UnreadableNotice />
+      <UnreadableNotice lasting />
       <SettingRow
         label="Export CSV"
         hint="Your log, for a spreadsheet"
