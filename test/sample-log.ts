@@ -8,6 +8,7 @@ import {
   type Profile,
   type WorkoutPlan,
 } from '@workout-timer/catalog';
+import { generatePlan } from '@workout-timer/generator';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { v4 as uuid } from 'uuid';
@@ -37,6 +38,18 @@ export const sampleProfile = (changes: Partial<Profile> = {}): Profile => ({
 
 type Between = (min: number, max: number) => number;
 
+/** A long log repeats these, since generating a plan for each entry would slow every test. */
+const spunPlans = Array.from({ length: 24 }, (_, seed) =>
+  generatePlan({
+    mode: 'spin',
+    budgetMin: 10 + (seed % 6) * 5,
+    profile: sampleProfile(),
+    seed,
+    id: `plan-${seed}`,
+    createdAt: '2017-01-01T09:00:00.000Z',
+  }),
+).flatMap((result) => (result.ok ? [result.plan] : []));
+
 function scoreOf(plan: WorkoutPlan, durationSec: number, between: Between) {
   return {
     time: { scoreTimeSec: durationSec },
@@ -54,7 +67,7 @@ function loadsOf({ blocks }: WorkoutPlan) {
 }
 
 /**
- * `count` live entries, oldest first: one a day up to `lastDay`. The same arguments give the same
+ * `count` live entries, oldest first: one a day up to `lastDay`, a fifth of them benchmarks. The same arguments give the same
  * log, and two seeds share no id.
  */
 export function sampleLog(count: number, { seed = 1, lastDay = '2027-01-05' } = {}): LogEntry[] {
@@ -68,7 +81,7 @@ export function sampleLog(count: number, { seed = 1, lastDay = '2027-01-05' } = 
   return Array.from({ length: count }, (_, index) => {
     const atMs = Date.parse(`${lastDay}T12:00:00Z`) - (count - 1 - index) * gapMs;
     const completedAt = new Date(atMs).toISOString();
-    const plan = pick(classics);
+    const plan = pick(between(1, 5) === 1 ? classics : spunPlans);
     const durationSec = Math.round(plan.estMin * between(50, 70));
     const rounds = Math.min(plan.blocks[0]?.rounds ?? 0, 5);
     return {

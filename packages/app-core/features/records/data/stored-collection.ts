@@ -10,6 +10,9 @@ import { changeRecords, readRecords, storedKeys } from './storage';
 type Edit<T> = { id: string; next: (held: T | undefined) => Stamped | undefined };
 type MergeOptions = { origin?: Origin; onProgress?: (mergedCount: number) => void };
 
+/** An import in another tab writes every key. Gathering them spares this tab 256 redraws. */
+const GATHER_MS = 200;
+
 const hasId = (record: unknown, id: string) =>
   typeof record === 'object' && record !== null && 'id' in record && record.id === id;
 
@@ -51,8 +54,19 @@ export function storedCollection<T extends Stamped>(
     if (changed.length > 0) notify(changed, 'local');
   }
 
+  const writtenElsewhere = new Set<string>();
+
+  async function catchUp() {
+    // Queued together, so that no write of this tab can come between the reads.
+    const reads = [...writtenElsewhere].map(readShard);
+    writtenElsewhere.clear();
+    notify((await Promise.all(reads)).flat(), 'otherTab');
+  }
+
   keyValue.onOtherTabWrite((key) => {
-    if (isShard(key)) void readShard(key).then((records) => notify(records, 'otherTab'));
+    if (!isShard(key)) return;
+    if (writtenElsewhere.size === 0) setTimeout(catchUp, GATHER_MS);
+    writtenElsewhere.add(key);
   });
 
   return {

@@ -9,7 +9,8 @@ const read = getItem.getMockImplementation();
 
 /** AsyncStorage's own mock, with faults to order. */
 export const disk = {
-  contents: async () => Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
+  contents: async () =>
+    Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
   writeCount: () => setItem.mock.calls.length,
   readCount: () => getItem.mock.calls.length,
 
