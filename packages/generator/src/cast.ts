@@ -1,16 +1,15 @@
 import { limits } from '@workout-timer/catalog';
 import { allowanceOf } from './allowance';
 import type { Brief } from './brief';
-import type { Dice } from './dice';
+import type { Deck, Wish } from './deck';
 import { sumOf } from './estimate';
 import { countWhere } from './lists';
 import { isCyclic, usesKit, worksAny, type Move } from './move';
+import { SMALL_POOL } from './pool';
 import { goesWith, makesACouplet, spreadsTheWork } from './rules/company';
 import { LONG_PLAN_MIN, MAX_MOVEMENT_SHARE, MAX_MOVEMENTS } from './rules/numbers';
 import { lastResort, workPerSec, type BlockKind, type Outline } from './rules/outlines';
 import type { Attempt } from './search';
-
-type Wish = (move: Move) => boolean;
 
 /** Six picks are already past the usual limit, and may need cyclic work beside them. */
 const MAX_WITH_SIX_PICKS = 8;
@@ -45,29 +44,10 @@ export function mayJoin(move: Move, others: readonly Move[], size: number, brief
   );
 }
 
-/** Draws a move that grants the first wish that can be met, by weight, among those allowed. */
-export function drawMove(
-  { pool }: Brief,
-  dice: Dice,
-  wishes: readonly Wish[],
-  isAllowed: Wish,
-): Move | undefined {
-  // Testing only what is drawn is far cheaper than testing the whole pool.
-  const refused = new Set<Move>();
-  for (const wish of wishes) {
-    const left = pool.filter(({ move }) => !refused.has(move) && wish(move));
-    for (let drawn = dice.draw(left); drawn; drawn = dice.draw(left)) {
-      if (isAllowed(drawn.move)) return drawn.move;
-      refused.add(drawn.move);
-      left.splice(left.indexOf(drawn), 1);
-    }
-  }
-  return undefined;
-}
-
-function workSecOf({ blocks, copies = 1 }: Outline, brief: Brief): number {
-  const clockSec = brief.budgetSec * (blocks.length * copies > 1 ? WORKING_SHARE : 1);
-  return (clockSec * sumOf(blocks, (kind) => workPerSec[kind])) / blocks.length;
+/** The seconds of capped work that each second of the outline uses up. */
+export function workRate({ blocks, copies = 1 }: Outline): number {
+  const working = blocks.length * copies > 1 ? WORKING_SHARE : 1;
+  return (working * sumOf(blocks, (kind) => workPerSec[kind])) / blocks.length;
 }
 
 /** The seconds of work that the cast cannot supply within its caps. */
@@ -97,9 +77,11 @@ function wishesOf({ cast, size, shortSec, wantsCyclic }: Progress, brief: Brief)
   const lasts: Wish = ({ mostSec, caps }) =>
     mostSec >= shareSec && !caps.some((cap) => takenCaps.includes(cap));
 
+  const hasRoomForCyclic = isLong(brief) || size > missedParts.length;
+
   const wishes: [isWanted: boolean, wish: Wish][] = [
-    [missedParts.length > 0 && placesLeft > 1, (move) => worksAny(move, missedParts)],
-    [wantsCyclic && !cast.some(isCyclic), isCyclic],
+    [wantsCyclic && hasRoomForCyclic && !cast.some(isCyclic), isCyclic],
+    [missedParts.length > 0, (move) => worksAny(move, missedParts)],
     [needsTarget && isShort, (move) => isOnTarget(move) && lasts(move)],
     [needsTarget && !(isShort && placesLeft === 1), isOnTarget],
     [!cast.some(usesKit) && brief.picks.length < 2, usesKit],
@@ -113,20 +95,31 @@ function wishesOf({ cast, size, shortSec, wantsCyclic }: Progress, brief: Brief)
 function sizesOf({ blocks, movements }: Outline, { brief, dice, loose }: Attempt) {
   const picks = brief.picks.length;
   if (picks < 2 || blocks.includes('tabata')) {
-    return { size: dice.whole(...movements), most: movements[1] };
+    // Few bodyweight triplets can fill a quarter of an hour, so the same ones would keep coming.
+    const needsMore = brief.usable.size < SMALL_POOL && brief.budgetSec > 15 * 60;
+    const size = needsMore
+      ? movements[1]
+      : Math.max(dice.whole(...movements), brief.bodyParts.length);
+    return { size: Math.min(size, movements[1]), most: movements[1] };
   }
   const most = picks === limits.pickedMovements ? MAX_WITH_SIX_PICKS : MAX_MOVEMENTS;
   return { size: Math.min(most, picks + (loose ? dice.whole(0, 2) : 0)), most };
 }
 
 /** A plan's movements: the picks, then what a coach would add. None if they cannot fill the time. */
-export function castFor(outline: Outline, attempt: Attempt): Move[] | undefined {
+export function castFor(outline: Outline, deck: Deck, attempt: Attempt): Move[] | undefined {
   const { brief, dice } = attempt;
   const { size, most } = sizesOf(outline, attempt);
-  const workSec = workSecOf(outline, brief);
+  const workSec = workRate(outline) * brief.budgetSec;
   const wantsCyclic = isLong(brief) || (size > 2 && workSec > dice.between(...CYCLIC_FROM_SEC));
   const cast = [...brief.picks];
+  const isFresh: Wish = ({ id }) =>
+    !brief.previousIds.has(id) ||
+    attempt.loose ||
+    2 * (1 + countWhere(cast, (move) => brief.previousIds.has(move.id))) <=
+      Math.min(size, brief.previousIds.size);
   const isAllowed: Wish = (move) =>
+    isFresh(move) &&
     outline.blocks.every((kind) => suits(kind, move)) &&
     mayJoin(move, cast, Math.max(size, cast.length + 1), brief);
 
@@ -134,7 +127,7 @@ export function castFor(outline: Outline, attempt: Attempt): Move[] | undefined 
     const shortSec = shortfallSec(cast, workSec);
     if (cast.length >= size && shortSec <= 0) break;
     const wishes = wishesOf({ cast, size, shortSec, wantsCyclic }, brief);
-    const next = drawMove(brief, dice, wishes, isAllowed);
+    const next = deck.draw(wishes, isAllowed);
     if (!next) break;
     cast.push(next);
   }

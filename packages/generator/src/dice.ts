@@ -3,11 +3,13 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { sumOf } from './estimate';
 import { sortedBy } from './lists';
 
+const GOLDEN_RATIO_BITS = 0x9e3779b1;
+
 export type Dice = ReturnType<typeof diceFrom>;
 
 export function diceFrom(seed: number) {
-  const source = xoroshiro128plus(seed);
-  // Neighbouring seeds would otherwise open with nearly the same numbers.
+  // Scattering the seed and jumping ahead keep neighbouring seeds from rolling alike.
+  const source = xoroshiro128plus(Math.imul(seed, GOLDEN_RATIO_BITS));
   source.jump();
 
   const between = (low: number, high: number) => low + uniformFloat32(source) * (high - low);

@@ -29,7 +29,9 @@ function inBoardOrder(moves: readonly Move[], dice: Dice): Move[] {
 }
 
 /** Hands out `count` moves at a time: the least used, in company that they have not had yet. */
-function dealerOf(moves: readonly Move[], count: number, dice: Dice): () => Move[] {
+function dealerOf(moves: readonly Move[], count: number, dice: Dice): () => readonly Move[] {
+  if (count >= moves.length) return () => moves;
+  const shuffled = dice.shuffle(moves);
   const hands: Move[][] = [];
   return () => {
     const hand: Move[] = [];
@@ -37,8 +39,8 @@ function dealerOf(moves: readonly Move[], count: number, dice: Dice): () => Move
       sumOf(hands, (past) =>
         past.includes(move) ? 1 + countWhere(hand, (other) => past.includes(other)) / count : 0,
       );
-    while (hand.length < Math.min(count, moves.length)) {
-      const rest = dice.shuffle(moves.filter((move) => !hand.includes(move)));
+    while (hand.length < count) {
+      const rest = shuffled.filter((move) => !hand.includes(move));
       hand.push(...sortedBy(rest, wear).slice(0, 1));
     }
     hands.push(hand);

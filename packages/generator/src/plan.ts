@@ -9,7 +9,7 @@ import {
 import { unique } from './lists';
 import { notes } from './messages';
 import type { Move } from './move';
-import type { Draft } from './review';
+import { missesTarget, type Draft } from './draft';
 
 export type PlanResult = { ok: true; plan: WorkoutPlan } | { ok: false; message: string };
 
@@ -39,12 +39,10 @@ function formatOf(blocks: readonly Block[]): PlanFormat {
   return blocks.length === 1 && blocks[0] ? blocks[0].format : 'multiBlock';
 }
 
-function notesOf({ blocks, brief, shareOf }: Draft): string[] {
+function notesOf(draft: Draft): string[] {
+  const { blocks, brief } = draft;
   const reasons: [boolean, string][] = [
-    [
-      brief.mode === 'bodyPart' && shareOf((move) => brief.onTarget.has(move)) <= 0.52,
-      notes.otherWork,
-    ],
+    [missesTarget(draft), notes.otherWork],
     [blocks.some(({ intervalSec = 0 }) => intervalSec > 60), notes.spaced],
     [brief.mode === 'hyrox' && blocks.length > 1, notes.raceRests],
   ];

@@ -6,7 +6,8 @@ export type Candidate = { move: Move; weight: number; isStandBy: boolean };
 
 const DAY_MS = 86_400_000;
 const RECENT_DAYS = 3;
-const SMALL_POOL = 30;
+/** About what there is with no equipment. */
+export const SMALL_POOL = 30;
 /** What is left of a movement's appeal when the athlete has just done it, or just turned it down. */
 const STALE_APPEAL = 0.02;
 
@@ -14,10 +15,9 @@ export function recentMovementIds(history: readonly LogEntry[], now: string): Se
   const sinceMs = Date.parse(now) - RECENT_DAYS * DAY_MS;
   // Comparing text skips years of entries unparsed. A day's slack allows for any time zone.
   const tooOld = new Date(sinceMs - DAY_MS).toJSON();
-  const recent = history.filter(
-    ({ completedAt, deleted }) =>
-      completedAt >= tooOld && !deleted && Date.parse(completedAt) >= sinceMs,
-  );
+  const recent = history
+    .filter((entry) => entry.completedAt >= tooOld)
+    .filter(({ completedAt, deleted }) => !deleted && Date.parse(completedAt) >= sinceMs);
   const ids = new Set<string>();
   for (const { planSnapshot } of recent) {
     for (const { items } of planSnapshot.blocks) for (const item of items) ids.add(item.movementId);

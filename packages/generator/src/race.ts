@@ -6,7 +6,7 @@ import { sumOf } from './estimate';
 import { restChoicesSec } from './layout';
 import { countWhere, repeated, sortedBy, unique } from './lists';
 import { itemOf, type Move } from './move';
-import type { Draft } from './review';
+import type { Draft } from './draft';
 import { pairMinutes, raceRun, raceStations, RUNNING_SHARE, type RaceStage } from './rules/race';
 import { bestDraft, type Attempt } from './search';
 import { withRestAfter } from './sizing';
@@ -20,6 +20,7 @@ export type Course = { blocks: readonly (readonly Leg[])[]; restSec: number };
 
 /** Attempts that keep to one unbroken race with one kind of running. */
 const PURE_ATTEMPTS = 4;
+const ATTEMPTS_TO_IMPROVE = 10;
 const MAX_BLOCKS = 4;
 
 /** What the athlete can do for a stage, best first. */
@@ -122,4 +123,4 @@ export function sizeCourse(
 }
 
 export const draftRace = (brief: Brief, dice: Dice): Draft | undefined =>
-  bestDraft(brief, dice, (attempt) => sizeCourse(courseFor(attempt), attempt));
+  bestDraft(brief, dice, (attempt) => sizeCourse(courseFor(attempt), attempt), ATTEMPTS_TO_IMPROVE);

@@ -1,58 +1,13 @@
-import { limits, type Block } from '@workout-timer/catalog';
-import { expectedAmount, isWithinCaps, roundSec } from './allowance';
-import { movementIdsOf, type Brief } from './brief';
+import type { Block } from '@workout-timer/catalog';
+import { roundSec } from './allowance';
 import { isLong } from './cast';
-import { estimateSec, itemSec, sumOf } from './estimate';
+import { missesTarget, missOf, targetShare, type Draft } from './draft';
+import { itemSec, sumOf } from './estimate';
 import { countWhere } from './lists';
-import { isCyclic, usesKit, type Move } from './move';
-import { BUDGET_TOLERANCE, emomWorkSec, MAX_MOVEMENT_SHARE, MAX_REST_SHARE } from './rules/numbers';
+import { isCyclic, usesKit, worksAny } from './move';
+import { FILLER } from './rules/menu';
+import { emomWorkSec, MAX_MOVEMENT_SHARE } from './rules/numbers';
 import { raceRun, RUNNING_SHARE } from './rules/race';
-
-/** A sized plan, with the figures that a coach judges it by. */
-export type Draft = {
-  blocks: readonly Block[];
-  brief: Brief;
-  sec: number;
-  ids: readonly string[];
-  /** The share of the working time spent on what passes the test. */
-  shareOf: (test: (move: Move, standInFor?: string) => boolean) => number;
-};
-
-export function draftOf(blocks: readonly Block[], brief: Brief): Draft {
-  const { level, usable } = brief;
-  const work = blocks.flatMap((block) =>
-    block.items.map((item) => ({
-      item,
-      move: usable.get(item.movementId),
-      sec: itemSec(item, level, expectedAmount(block, item, level)),
-    })),
-  );
-  const workSec = sumOf(work, ({ sec }) => sec);
-  return {
-    blocks,
-    brief,
-    sec: estimateSec(blocks, level),
-    ids: movementIdsOf(blocks),
-    shareOf: (test) =>
-      sumOf(work, ({ item, move, sec }) => (move && test(move, item.standInFor) ? sec : 0)) /
-      workSec,
-  };
-}
-
-const missOf = ({ sec, brief }: Draft) => Math.abs(sec / brief.budgetSec - 1);
-
-/** The hard rules that choosing and sizing aim for but cannot promise. */
-export function isSound(draft: Draft): boolean {
-  const { blocks, brief, sec, ids } = draft;
-  const restSec = sumOf(blocks, (block) => block.restAfterSec);
-  return (
-    ids.length >= 2 &&
-    // A hair inside, so that no rounding of the minutes can tip it over.
-    missOf(draft) < BUDGET_TOLERANCE - 0.002 &&
-    restSec <= Math.min(sec, brief.budgetSec) * MAX_REST_SHARE &&
-    isWithinCaps(blocks, brief.level)
-  );
-}
 
 /** Each gives 0 for no complaint, and about 1 for one that a coach would act on. */
 type Fault = (draft: Draft) => number;
@@ -105,29 +60,22 @@ const standBys: Fault = ({ ids, brief: { pool, picks, level } }) =>
     ({ move, isStandBy }) => isStandBy && ids.includes(move.id) && !picks.includes(move),
   );
 
-const shadowBoxing: Fault = ({ shareOf, brief }) =>
-  brief.picks.some(({ id }) => id === 'shadow-boxing')
-    ? 0
-    : 3 *
-      beyond(
-        shareOf(({ id }) => id === 'shadow-boxing'),
-        0,
-        0.2,
-      );
+const tooMuchFiller: Fault = ({ shareOf, brief }) => {
+  const share = shareOf((move) => move.id === FILLER && !brief.picks.includes(move));
+  return 3 * beyond(share, 0, 0.25) + (share > 0.5 ? 2 : 0);
+};
 
 const cyclicBalance: Fault = ({ shareOf, brief }) =>
   isLong(brief) && brief.mode === 'spin' ? 6 * beyond(shareOf(isCyclic), 0.3, 0.52) : 0;
 
-const offTarget: Fault = ({ shareOf, brief }) => {
-  if (brief.mode !== 'bodyPart') return 0;
-  const share = shareOf((move) => brief.onTarget.has(move));
-  return share > 0.52 ? 0 : 1 + 4 * (0.52 - share);
-};
+const offTarget: Fault = (draft) => (missesTarget(draft) ? 3 - 4 * targetShare(draft) : 0);
+
+const partsMissed: Fault = ({ shareOf, brief: { bodyParts } }) =>
+  countWhere(bodyParts, (part) => !shareOf((move) => worksAny(move, [part]))) /
+  Math.max(1, bodyParts.length - 2);
 
 const uninvited: Fault = ({ ids, brief: { picks } }) =>
-  picks.length < 2
-    ? 0
-    : (ids.length - picks.length) * (picks.length < limits.pickedMovements ? 0.2 : 0.3);
+  picks.length < 2 ? 0 : 0.2 * (ids.length - picks.length);
 
 const doneLately: Fault = ({ ids, brief }) =>
   0.3 *
@@ -135,7 +83,7 @@ const doneLately: Fault = ({ ids, brief }) =>
 
 const workOf = (blocks: readonly Block[]) =>
   blocks
-    .map(({ format, items }) => format + items.map((item) => item.movementId + item.amount))
+    .map(({ format, items }) => format + items.map((item) => item.movementId + item.amount).sort())
     .join();
 
 const tooLikePrevious: Fault = ({ blocks, ids, brief: { request, previousIds, picks, mode } }) => {
@@ -160,7 +108,7 @@ const mixedRunning: Fault = ({ ids, blocks }) =>
     ? 0.5
     : 0;
 
-const everyMode = [offBudget, shadowBoxing, tooLikePrevious];
+const everyMode = [offBudget, tooMuchFiller, tooLikePrevious];
 const raceFaults = [...everyMode, runningBalance, brokenRace, mixedRunning];
 const workoutFaults = [
   ...everyMode,
@@ -171,6 +119,7 @@ const workoutFaults = [
   standBys,
   cyclicBalance,
   offTarget,
+  partsMissed,
   uninvited,
   doneLately,
 ];

@@ -1,6 +1,7 @@
 import type { Block, WorkoutPlan } from '@workout-timer/catalog';
 import { briefOf, movementIdsOf, type Brief, type PlanRequest } from './brief';
-import { drawMove, mayJoin, suits } from './cast';
+import { mayJoin, suits } from './cast';
+import { deckOf, type Deck } from './deck';
 import { diceFrom } from './dice';
 import { estimateSec, sumOf } from './estimate';
 import { allDefined } from './lists';
@@ -58,9 +59,10 @@ function likeMove(
   old: Move,
   others: readonly Move[],
   kinds: readonly BlockKind[],
+  deck: Deck,
   attempt: Attempt,
 ) {
-  const { brief, dice, loose } = attempt;
+  const { brief, loose } = attempt;
   const isAllowed = (move: Move) =>
     move !== old &&
     kinds.every((kind) => suits(kind, move)) &&
@@ -73,18 +75,19 @@ function likeMove(
   const isRelated = (move: Move) => samePattern(move) || worksAny(move, old.bodyParts);
 
   const isClosest = (move: Move) => samePattern(move) && keepsTarget(move);
-  return drawMove(brief, dice, loose ? [isRelated] : [isClosest, isRelated], isAllowed);
+  return deck.draw(loose ? [isRelated] : [isClosest, isRelated], isAllowed);
 }
 
 function workoutWithout(
   old: Move,
   cast: readonly Move[],
   parts: readonly Part[],
+  deck: Deck,
   attempt: Attempt,
 ) {
   const kinds = parts.filter((part) => part.moves.includes(old)).map((part) => part.kind);
   const others = cast.filter((move) => move !== old);
-  const next = likeMove(old, others, kinds, attempt);
+  const next = likeMove(old, others, kinds, deck, attempt);
   if (!next) return undefined;
   const isMinimal = attempt.number < MINIMAL_ATTEMPTS;
   const changed = parts.map((part) => ({
@@ -140,10 +143,12 @@ export function swapMovement({ plan, movementId, ...rest }: SwapRequest): PlanRe
     return refuse(messages.outgrown);
 
   const parts = partsOf(plan, brief);
-  const draft = bestDraft(brief, diceFrom(rest.seed), (attempt) =>
+  const dice = diceFrom(rest.seed);
+  const deck = deckOf(brief.pool, dice);
+  const draft = bestDraft(brief, dice, (attempt) =>
     plan.source === 'hyrox'
       ? raceWithout(old, cast, plan, attempt)
-      : workoutWithout(old, cast, parts, attempt),
+      : workoutWithout(old, cast, parts, deck, attempt),
   );
   if (!draft) return refuse(messages.noSwap(movementId));
 

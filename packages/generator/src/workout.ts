@@ -1,10 +1,11 @@
 import type { Block } from '@workout-timer/catalog';
 import type { Brief } from './brief';
-import { castFor, isLong, suits } from './cast';
+import { castFor, isLong, suits, workRate } from './cast';
+import { deckOf, type Deck } from './deck';
 import type { Dice } from './dice';
 import { estimateSec } from './estimate';
 import { layOut, restChoicesSec } from './layout';
-import type { Draft } from './review';
+import type { Draft } from './draft';
 import { lastResort, outlines, type Outline } from './rules/outlines';
 import { bestDraft, type Attempt } from './search';
 import { sizeParts, withRestAfter } from './sizing';
@@ -40,27 +41,36 @@ function withFittedRests(blocks: Block[], { budgetSec, level }: Brief): Block[] 
   );
 }
 
-function build(outline: Outline, attempt: Attempt): Block[] | undefined {
-  const cast = castFor(outline, attempt);
+function build(outline: Outline, deck: Deck, attempt: Attempt): Block[] | undefined {
+  const cast = castFor(outline, deck, attempt);
   const blocks = cast && sizeParts(layOut(outline, cast, attempt), attempt);
   return blocks && withFittedRests(blocks, attempt.brief);
 }
 
 /** Spin, Body Part and Movement: choose an outline, cast it, lay it out and size it. */
 export function draftWorkout(brief: Brief, dice: Dice): Draft | undefined {
+  const deck = deckOf(brief.pool, dice);
   const choices = outlinesFor(brief);
+  // By the time that set ranges give way, what is usually lacking is volume.
+  const lightFirst = choices.map((each) => ({
+    ...each,
+    weight: each.weight / workRate(each) ** 3,
+  }));
   const tries = isLong(brief) ? TRIES_PER_LONG_OUTLINE : TRIES_PER_OUTLINE;
   let untried = choices;
   let outline: Outline | undefined;
 
   const draft = bestDraft(brief, dice, (attempt) => {
-    if (attempt.number % tries === 0 || attempt.loose) {
+    if (attempt.loose) {
+      outline = dice.draw(lightFirst);
+    } else if (attempt.number % tries === 0) {
       outline = dice.draw(untried);
       untried = untried.length > 1 ? untried.filter((other) => other !== outline) : choices;
     }
-    return outline && build(outline, attempt);
+    return outline && build(outline, deck, attempt);
   });
   return (
-    draft ?? bestDraft(brief, dice, (attempt) => build(lastResort, { ...attempt, loose: true }))
+    draft ??
+    bestDraft(brief, dice, (attempt) => build(lastResort, deck, { ...attempt, loose: true }), 0)
   );
 }

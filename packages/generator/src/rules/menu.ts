@@ -19,7 +19,7 @@ export const appeal: readonly { weight: readonly [novice: number, intermediate: 
   // Too easy to be worth a stronger athlete's time.
   { weight: [2, 0, 0], ids: ['knee-push-up'] },
   { weight: [1, 0.5, 0.2], ids: ['glute-bridge', 'superman', 'wall-sit', 'side-plank'] },
-  { weight: [0.6, 0.3, 0.1], ids: ['shadow-boxing'] },
+  { weight: [1, 0.3, 0.1], ids: ['shadow-boxing'] },
   { weight: [0, 0, 0], ids: ['backward-run'] },
 ];
 
