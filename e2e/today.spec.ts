@@ -1,12 +1,9 @@
 import { movements } from '@workout-timer/catalog';
+import { member } from '../test/results';
 import { sampleProfile } from '../test/sample-log';
 import { seed } from './support/seed';
 import { button, onboard, openTab, planCard, rebuild, spin, spinUntil, tap } from './support/steps';
 import { expect, test } from './support/test';
-
-const member = {
-  entitlement: { active: true, product: 'lifetime', checkedAt: '2027-01-01T00:00:00.000Z' },
-};
 
 const linesOf = (page) => planCard(page).getByRole('button', { name: /^Swap/ }).allInnerTexts();
 

@@ -6,7 +6,7 @@ const FOLDS = 10;
 
 /** Each logged workout is predicted by a fit that saw neither it nor a repeat of it. */
 export function crossValidate({ references, logged }: Evidence, fixed?: Partial<typeof pacing>) {
-  const keys = logged.map(({ block }) => JSON.stringify(block.items));
+  const keys = logged.map(({ name }) => name);
   const folds = keys.map((key) => keys.indexOf(key) % FOLDS);
   const errors = [...new Set(folds)]
     .flatMap((fold) => {

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { benchmarkById, units, type Block } from '@workout-timer/catalog';
+import { benchmarkById, units, type Block, type Item } from '@workout-timer/catalog';
 import * as v from 'valibot';
+import { clampTo } from './compare';
 
 const bandSchema = v.tuple([v.number(), v.number()]);
 
@@ -34,29 +35,32 @@ const workoutSchema = v.object({
   result: v.object({ sec: v.optional(v.number()), rounds: v.optional(v.number()) }),
 });
 
-/** Work that an athlete really did, and how long it took. */
-export type LoggedWorkout = { block: Block; sec: number };
+/** Work that an athlete really did, and how long it took. Repeats share a name. */
+export type LoggedWorkout = { block: Block; sec: number; name: string };
 export type Evidence = ReturnType<typeof readEvidence>;
 export type ReferenceRow = Evidence['references'][number];
 
-/** An AMRAP is read as the rounds achieved, done for time in its clock time. */
-function loggedWorkoutOf({
-  rounds,
-  repScheme,
-  durationSec,
-  items,
-  result,
-}: v.InferOutput<typeof workoutSchema>): LoggedWorkout {
+/** An AMRAP is read as the work achieved, done for time in its clock time. */
+function loggedWorkoutOf(workout: v.InferOutput<typeof workoutSchema>): LoggedWorkout {
+  const { rounds, repScheme, durationSec, items, result } = workout;
+  const work =
+    result.rounds === undefined
+      ? { rounds, repScheme, items }
+      : { items: itemsAchieved(items, result.rounds) };
   return {
-    block: {
-      format: 'forTime',
-      rounds: result.rounds ?? rounds,
-      repScheme,
-      restAfterSec: 0,
-      items,
-    },
+    block: { format: 'forTime', restAfterSec: 0, ...work },
     sec: v.parse(v.number(), result.sec ?? durationSec),
+    name: JSON.stringify(items),
   };
+}
+
+/** In the source's part rounds each movement is an equal share: 2.5 of two is 2 and the first. */
+function itemsAchieved(items: Item[], rounds: number): Item[] {
+  const itemsIntoRound = (rounds % 1) * items.length;
+  return items.map((item, index) => ({
+    ...item,
+    amount: item.amount * (Math.floor(rounds) + clampTo(itemsIntoRound - index, [0, 1])),
+  }));
 }
 
 function blocksOf(id: string): Block[] {

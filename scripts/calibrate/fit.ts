@@ -11,6 +11,8 @@ const SPREAD = {
   pace: 0.17,
   pattern: 0.2,
   shared: 0.3,
+  /** Few results are at an unusual load, so this one is held close to its prior. */
+  loadPower: 0.05,
   athlete: 0.05,
   workout: 0.14,
   measured: 0.07,
@@ -22,7 +24,7 @@ const FIRM = { from: 0.07, spread: 0.008 };
 const PRIOR_ATHLETE_FACTOR = 0.88;
 
 /** With these fixed, the prediction is the plain formula. */
-export const PLAIN_FORMULA = { loadShare: 0, fatiguePower: 1 };
+export const PLAIN_FORMULA = { loadPower: 0, noviceLoadPower: 0, fatiguePower: 1 };
 
 export type Fit = { paces: Record<string, number>; pacing: typeof pacing; athleteFactor: number };
 
@@ -72,8 +74,8 @@ function fitOf(parameters: readonly number[], fixed: Partial<typeof pacing>): Fi
     paces,
     athleteFactor: PRIOR_ATHLETE_FACTOR * ratio('athlete', SPREAD.athlete),
     pacing: {
-      loadShare: Math.min(1, priorPacing.loadShare * ratio('loadShare', SPREAD.shared)),
-      loadPower: priorPacing.loadPower * ratio('loadPower', SPREAD.shared),
+      loadPower: priorPacing.loadPower * ratio('loadPower', SPREAD.loadPower),
+      noviceLoadPower: priorPacing.noviceLoadPower * ratio('noviceLoadPower', SPREAD.shared),
       fatiguePower: 1 + (priorPacing.fatiguePower - 1) * ratio('fatiguePower', SPREAD.shared),
       maxSetReps: priorPacing.maxSetReps * ratio('maxSetReps', SPREAD.shared),
       ...fixed,
@@ -104,7 +106,7 @@ export function fitPaces(
       const values = residuals(parameters);
       return (index) => values[index] ?? 0;
     },
-    { initialValues, damping: 1, gradientDifference: 1e-4, maxIterations: 30 },
+    { initialValues, damping: 1, gradientDifference: 1e-4, maxIterations: 20 },
   );
   return fitOf(parameterValues, fixed);
 }

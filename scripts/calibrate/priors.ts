@@ -91,8 +91,8 @@ export const priorPaces: Record<MovementId, number> = {
 };
 
 export const priorPacing: typeof pacing = {
-  loadShare: 0.6,
-  loadPower: 1.6,
+  loadPower: 1.2,
+  noviceLoadPower: 0.4,
   fatiguePower: 1.14,
   maxSetReps: 13,
 };

@@ -24,15 +24,17 @@ const MAX_SET_REST_SEC = 90;
 
 /** The prediction under a given model. Calibration tries many; the product uses the fitted one. */
 export function predictorOf(model: PaceModel, level: Level, loadStandard: LoadStandard) {
-  /** 1 at the level's usual load. Only a share of a rep's time depends on the weight. */
+  // A novice's usual load is set low for safety, so going above it slows them less than others.
+  const loadPower = level === 'novice' ? model.noviceLoadPower : model.loadPower;
+
+  /** 1 at the level's usual load. */
   function loadFactor(item: Item): number {
     const usualKg = movementById(item.movementId)?.loadRx?.[level];
     const kg = item.bodyweightMultiple
       ? item.bodyweightMultiple * BODYWEIGHT_KG[loadStandard]
       : loadKgFor(item, loadStandard);
     if (!usualKg || !kg) return 1;
-    const relativeLoad = kg / (usualKg * loadStandardFactor[loadStandard]);
-    return 1 - model.loadShare + model.loadShare * relativeLoad ** model.loadPower;
+    return (kg / (usualKg * loadStandardFactor[loadStandard])) ** loadPower;
   }
 
   const maxSetReps = model.maxSetReps / levelFactor[level];
