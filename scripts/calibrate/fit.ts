@@ -11,8 +11,8 @@ const SPREAD = {
   pace: 0.17,
   pattern: 0.2,
   shared: 0.3,
-  /** Few results are at an unusual load, so this one is held close to its prior. */
-  loadPower: 0.05,
+  /** Few results are very heavy or very long, so the two powers are held close to their priors. */
+  power: 0.03,
   athlete: 0.05,
   workout: 0.14,
   measured: 0.07,
@@ -24,7 +24,7 @@ const FIRM = { from: 0.07, spread: 0.008 };
 const PRIOR_ATHLETE_FACTOR = 0.88;
 
 /** With these fixed, the prediction is the plain formula. */
-export const PLAIN_FORMULA = { loadPower: 0, noviceLoadPower: 0, fatiguePower: 1 };
+export const PLAIN_FORMULA = { loadPower: 0, gapPower: 0, fatiguePower: 1 };
 
 export type Fit = { paces: Record<string, number>; pacing: typeof pacing; athleteFactor: number };
 
@@ -74,9 +74,9 @@ function fitOf(parameters: readonly number[], fixed: Partial<typeof pacing>): Fi
     paces,
     athleteFactor: PRIOR_ATHLETE_FACTOR * ratio('athlete', SPREAD.athlete),
     pacing: {
-      loadPower: priorPacing.loadPower * ratio('loadPower', SPREAD.loadPower),
-      noviceLoadPower: priorPacing.noviceLoadPower * ratio('noviceLoadPower', SPREAD.shared),
-      fatiguePower: 1 + (priorPacing.fatiguePower - 1) * ratio('fatiguePower', SPREAD.shared),
+      loadPower: priorPacing.loadPower * ratio('loadPower', SPREAD.power),
+      gapPower: priorPacing.gapPower * ratio('gapPower', SPREAD.shared),
+      fatiguePower: 1 + (priorPacing.fatiguePower - 1) * ratio('fatiguePower', SPREAD.power),
       maxSetReps: priorPacing.maxSetReps * ratio('maxSetReps', SPREAD.shared),
       ...fixed,
     },

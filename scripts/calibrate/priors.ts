@@ -91,8 +91,8 @@ export const priorPaces: Record<MovementId, number> = {
 };
 
 export const priorPacing: typeof pacing = {
-  loadPower: 1.2,
-  noviceLoadPower: 0.4,
-  fatiguePower: 1.14,
+  loadPower: 1.26,
+  gapPower: 0.5,
+  fatiguePower: 1.16,
   maxSetReps: 13,
 };

@@ -92,7 +92,7 @@ describe('calibration', () => {
     expect(hits).toEqual(withEvidence('guide'));
   });
 
-  it.each(levels)('is within 10%% of every referenceSec for a %s', (level) => {
+  it.each(levels)('%s: is within a tenth of every referenceSec', (level) => {
     const misses = benchmarks.filter(
       ({ plan, referenceSec }) =>
         Math.abs(predictSec(plan.blocks, level) / referenceSec[level] - 1) > 0.1,

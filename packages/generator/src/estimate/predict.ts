@@ -24,17 +24,19 @@ const MAX_SET_REST_SEC = 90;
 
 /** The prediction under a given model. Calibration tries many; the product uses the fitted one. */
 export function predictorOf(model: PaceModel, level: Level, loadStandard: LoadStandard) {
-  // A novice's usual load is set low for safety, so going above it slows them less than others.
-  const loadPower = level === 'novice' ? model.noviceLoadPower : model.loadPower;
-
   /** 1 at the level's usual load. */
   function loadFactor(item: Item): number {
-    const usualKg = movementById(item.movementId)?.loadRx?.[level];
+    const usual = movementById(item.movementId)?.loadRx;
     const kg = item.bodyweightMultiple
       ? item.bodyweightMultiple * BODYWEIGHT_KG[loadStandard]
       : loadKgFor(item, loadStandard);
-    if (!usualKg || !kg) return 1;
-    return (kg / (usualKg * loadStandardFactor[loadStandard])) ** loadPower;
+    if (!usual || !kg) return 1;
+    const menKg = kg / loadStandardFactor[loadStandard];
+    // The level factor already holds much of the gap between this level's load and an
+    // intermediate's, so the kilos inside that gap count for less.
+    const gap = [usual[level], usual.intermediate];
+    const inGapKg = Math.min(Math.max(menKg, Math.min(...gap)), Math.max(...gap));
+    return (inGapKg / usual[level]) ** model.gapPower * (menKg / inGapKg) ** model.loadPower;
   }
 
   const maxSetReps = model.maxSetReps / levelFactor[level];

@@ -155,7 +155,7 @@ export const barbellStrength: readonly MovementFacts[] = [
     bodyParts: ['chest', 'arms'],
     equipment: ['barbell', 'bench', 'squat-rack'],
     implement: 'barbell',
-    loadRx: { novice: 43, intermediate: 61, advanced: 79 },
+    loadRx: { novice: 43, intermediate: 61, advanced: 70 },
     cues: [
       'Pin your shoulder blades back and plant your feet.',
       'Touch the lower chest with forearms vertical.',

@@ -74,7 +74,7 @@ export const olympicLifts: readonly MovementFacts[] = [
     bodyParts: ['legs', 'shoulders', 'back'],
     equipment: ['barbell', 'bumper-plates'],
     implement: 'barbell',
-    loadRx: { novice: 25, intermediate: 43, advanced: 52 },
+    loadRx: { novice: 25, intermediate: 43, advanced: 48 },
     cues: [
       'Take a wide hook grip and stay over the bar.',
       'Brush the hips, then pull under fast.',
@@ -91,7 +91,7 @@ export const olympicLifts: readonly MovementFacts[] = [
     bodyParts: ['back', 'shoulders'],
     equipment: ['barbell'],
     implement: 'barbell',
-    loadRx: { novice: 25, intermediate: 38, advanced: 48 },
+    loadRx: { novice: 25, intermediate: 34, advanced: 43 },
     cues: [
       'Push through the floor with your chest up.',
       'Finish tall, elbows high and outside.',
