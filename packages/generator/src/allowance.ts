@@ -4,8 +4,8 @@ import { movesAt, type Cap, type Move } from './move';
 import { AMRAP_MARGIN } from './rules/volume';
 
 /** A place in the plan that still has to be sized. A heavier claim gets more of a shared cap. */
-export type Claim = { move: Move; weight: number };
-export type Spent = ReadonlyMap<Cap, number>;
+type Claim = { move: Move; weight: number };
+type Spent = ReadonlyMap<Cap, number>;
 
 export const roundSec = (block: Block, level: Level): number =>
   sumOf(block.items, (item) => itemSec(item, level));

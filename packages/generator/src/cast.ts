@@ -59,10 +59,10 @@ function shortfallSec(cast: readonly Move[], workSec: number): number {
   return workSec - supplied;
 }
 
-type Progress = { cast: readonly Move[]; size: number; shortSec: number; wantsCyclic: boolean };
+type Progress = { cast: readonly Move[]; size: number; shortSec: number; cyclicWanted: number };
 
 /** What the next movement should be, most pressing first. The first that can be met is. */
-function wishesOf({ cast, size, shortSec, wantsCyclic }: Progress, brief: Brief): Wish[] {
+function wishesOf({ cast, size, shortSec, cyclicWanted }: Progress, brief: Brief): Wish[] {
   const placesLeft = Math.max(1, size - cast.length);
   const missedParts = brief.bodyParts.filter(
     (part) => !cast.some((move) => worksAny(move, [part])),
@@ -80,7 +80,7 @@ function wishesOf({ cast, size, shortSec, wantsCyclic }: Progress, brief: Brief)
   const hasRoomForCyclic = isLong(brief) || size > missedParts.length;
 
   const wishes: [isWanted: boolean, wish: Wish][] = [
-    [wantsCyclic && hasRoomForCyclic && !cast.some(isCyclic), isCyclic],
+    [hasRoomForCyclic && countWhere(cast, isCyclic) < cyclicWanted, isCyclic],
     [missedParts.length > 0, (move) => worksAny(move, missedParts)],
     [needsTarget && isShort, (move) => isOnTarget(move) && lasts(move)],
     [needsTarget && !(isShort && placesLeft === 1), isOnTarget],
@@ -106,13 +106,21 @@ function sizesOf({ blocks, movements }: Outline, { brief, dice, loose }: Attempt
   return { size: Math.min(most, picks + (loose ? dice.whole(0, 2) : 0)), most };
 }
 
+function cyclicCountFor(outline: Outline, size: number, { brief, dice }: Attempt): number {
+  // One station in five is too little of a long EMOM, and it cannot grow past its minute.
+  if (isLong(brief)) return brief.mode === 'spin' && outline.blocks.join() === 'emom' ? 2 : 1;
+  const workSec = workRate(outline) * brief.budgetSec;
+  return size > 2 && workSec > dice.between(...CYCLIC_FROM_SEC) ? 1 : 0;
+}
+
 /** A plan's movements: the picks, then what a coach would add. None if they cannot fill the time. */
 export function castFor(outline: Outline, deck: Deck, attempt: Attempt): Move[] | undefined {
-  const { brief, dice } = attempt;
+  const { brief } = attempt;
   const { size, most } = sizesOf(outline, attempt);
   const workSec = workRate(outline) * brief.budgetSec;
-  const wantsCyclic = isLong(brief) || (size > 2 && workSec > dice.between(...CYCLIC_FROM_SEC));
+  const cyclicWanted = cyclicCountFor(outline, size, attempt);
   const cast = [...brief.picks];
+  // Regenerate keeps at most half of the movements.
   const isFresh: Wish = ({ id }) =>
     !brief.previousIds.has(id) ||
     attempt.loose ||
@@ -126,7 +134,7 @@ export function castFor(outline: Outline, deck: Deck, attempt: Attempt): Move[] 
   while (cast.length < most) {
     const shortSec = shortfallSec(cast, workSec);
     if (cast.length >= size && shortSec <= 0) break;
-    const wishes = wishesOf({ cast, size, shortSec, wantsCyclic }, brief);
+    const wishes = wishesOf({ cast, size, shortSec, cyclicWanted }, brief);
     const next = deck.draw(wishes, isAllowed);
     if (!next) break;
     cast.push(next);

@@ -14,9 +14,9 @@ import { fill } from './sizing/fill';
 import { longSetRange } from './sizing/rounds';
 
 /** A stage of the race and the movement that the athlete does for it. */
-export type Leg = { stage: RaceStage; move: Move };
+type Leg = { stage: RaceStage; move: Move };
 /** The legs of each block, and the rest between blocks. */
-export type Course = { blocks: readonly (readonly Leg[])[]; restSec: number };
+type Course = { blocks: readonly (readonly Leg[])[]; restSec: number };
 
 /** Attempts that keep to one unbroken race with one kind of running. */
 const PURE_ATTEMPTS = 4;

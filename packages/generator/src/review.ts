@@ -62,7 +62,7 @@ const standBys: Fault = ({ ids, brief: { pool, picks, level } }) =>
 
 const tooMuchFiller: Fault = ({ shareOf, brief }) => {
   const share = shareOf((move) => move.id === FILLER && !brief.picks.includes(move));
-  return 3 * beyond(share, 0, 0.25) + (share > 0.5 ? 2 : 0);
+  return 3 * beyond(share, 0, 0.25);
 };
 
 const cyclicBalance: Fault = ({ shareOf, brief }) =>

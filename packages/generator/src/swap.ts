@@ -16,7 +16,7 @@ import { bestDraft, type Attempt } from './search';
 import { sizeParts } from './sizing';
 import type { Part } from './sizing/part';
 
-export type SwapRequest = Pick<PlanRequest, 'profile' | 'history' | 'seed'> &
+type SwapRequest = Pick<PlanRequest, 'profile' | 'history' | 'seed'> &
   Partial<Pick<PlanRequest, 'id' | 'createdAt'>> & { plan: WorkoutPlan; movementId: string };
 
 /** Attempts that change nothing but the one line. */

@@ -74,6 +74,8 @@ export const restsSec = [120, 180, 240, 300, 360];
 export const MAX_REST_SHARE = 0.25;
 /** Of one round. */
 export const MAX_MOVEMENT_SHARE = 0.6;
+/** Shadow boxing has no cap, so it would otherwise soak up every long round. */
+export const MAX_FILLER_SHARE = 0.45;
 /** How far the estimate may lie from the budget. */
 export const BUDGET_TOLERANCE = 0.1;
 export const MAX_MOVEMENTS = 5;

@@ -3,7 +3,7 @@ import { movements, type Movement } from '@workout-timer/catalog';
 export type Range = readonly [min: number, max: number];
 type PerLevel<T> = readonly [novice: T, intermediate: T, advanced: T];
 
-export type VolumeClass = {
+type VolumeClass = {
   /** The most that one plan may hold. A novice's 0 opens only to a held skill or a pick. */
   cap: PerLevel<number>;
   /** The size of one set. A movement takes it from the first of its classes that has one. */

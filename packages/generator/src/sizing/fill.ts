@@ -1,7 +1,7 @@
 import { sumOf } from '../estimate';
 
 /** An amount to be chosen, from `choices` in rising order. */
-export type Dial = { choices: readonly number[]; aim: number; unitSec: number };
+type Dial = { choices: readonly number[]; aim: number; unitSec: number };
 
 /** A dial at one of its choices, with what the next step up would mean. */
 function turnedTo(dial: Dial, step: number) {

@@ -3,7 +3,8 @@ import { roundSec } from '../allowance';
 import { estimateSec, sumOf } from '../estimate';
 import { sortedBy } from '../lists';
 import { itemOf, type Move } from '../move';
-import { ladders, MAX_MOVEMENT_SHARE, roundCounts } from '../rules/numbers';
+import { FILLER } from '../rules/menu';
+import { ladders, MAX_FILLER_SHARE, MAX_MOVEMENT_SHARE, roundCounts } from '../rules/numbers';
 import { AMRAP_MARGIN, type Range } from '../rules/volume';
 import type { Attempt } from '../search';
 import { fill } from './fill';
@@ -34,7 +35,8 @@ function roundOf(
 ): Item[] | undefined {
   const dials = stations.map(({ move, allowance, aim, keptAmount }) => {
     const [min, max] = loose ? [0, longSetRange(move)[1]] : rangeOf(move);
-    const most = Math.min(max, allowance / rounds, (sec * MAX_MOVEMENT_SHARE) / move.unitSec);
+    const share = move.id === FILLER ? MAX_FILLER_SHARE : MAX_MOVEMENT_SHARE;
+    const most = Math.min(max, allowance / rounds, (sec * share) / move.unitSec);
     const choices = move.amounts.filter((amount) => amount >= min && amount <= most);
     return { choices: keptAmount ? [keptAmount] : choices, aim, unitSec: move.unitSec };
   });
