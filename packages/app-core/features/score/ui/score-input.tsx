@@ -32,8 +32,8 @@ export function ScoreInputWithKeys({ children, ...input }: Props) {
   return (
     <View className="gap-1.5">
       <Text variant="label">{input.label}</Text>
-      <View className="flex-row items-start gap-2">
-        <ScoreInput inputMode="numeric" hideLabel className="flex-1" {...input} />
+      <View className="flex-row flex-wrap items-start gap-2">
+        <ScoreInput inputMode="numeric" hideLabel className="min-w-[7.5rem] flex-1" {...input} />
         {children}
       </View>
     </View>
