@@ -11,7 +11,7 @@ export function MainActions({ today, inSideBar }: Props) {
   const { plan, wishes, spin, hasNewWishes, isOutdated } = today;
   const startWorkout = useStartWorkout();
   const isReady = plan !== undefined && !hasNewWishes && !isOutdated;
-  const shape = inSideBar ? 'flex-1 max-h-28' : 'grow basis-28';
+  const shape = inSideBar ? 'flex-1 max-h-28' : 'min-w-[45%] grow';
 
   return (
     <View
