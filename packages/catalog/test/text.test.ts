@@ -143,3 +143,9 @@ describe('scores', () => {
     expect(scoreKindOf({ blocks: [emom, tabata] })).toBe('roundsReps');
   });
 });
+
+it('says on one line that the stations of an EMOM take turns', () => {
+  expect(describePlan({ blocks: [emom] }, lb)).toBe(
+    'EMOM 12 min, alternating: 8 Burpees, 0:45 Plank',
+  );
+});

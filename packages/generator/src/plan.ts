@@ -9,6 +9,7 @@ import {
 import { unique } from './lists';
 import { notes } from './messages';
 import type { Move } from './move';
+import { raceLoadLevel } from './rules/race';
 import { missesTarget, type Draft } from './draft';
 
 export type PlanResult = { ok: true; plan: WorkoutPlan } | { ok: false; message: string };
@@ -19,7 +20,9 @@ const oneLoadEach: readonly (Implement | undefined)[] = ['barbell', 'dumbbell', 
 function withLoads({ blocks, ids, brief }: Draft): Block[] {
   const { level, loadStandard = 'men', weightUnit = 'kg' } = brief.request.profile;
   const moves = ids.flatMap((id) => brief.usable.get(id) ?? []);
-  const ownLoadKg = (move: Move) => prescribedLoadKg(move, level, loadStandard, weightUnit) ?? [];
+  const levelFor = ({ id }: Move) => (brief.mode === 'hyrox' ? raceLoadLevel(id, level) : level);
+  const ownLoadKg = (move: Move) =>
+    prescribedLoadKg(move, levelFor(move), loadStandard, weightUnit) ?? [];
 
   function loaded(item: Item): Item {
     const move = brief.usable.get(item.movementId);

@@ -132,3 +132,13 @@ describe('Hyrox', () => {
     );
   });
 });
+
+it("gives an intermediate the Open division's wall ball in Hyrox", () => {
+  const plans = plansFor(10, {
+    mode: 'hyrox',
+    budgetMin: 40,
+    profile: athlete('intermediate', fullGym),
+  });
+  const balls = plans.flatMap(itemsOf).filter(({ movementId }) => movementId === 'wall-ball');
+  expect(new Set(balls.map(({ loadKg }) => loadKg))).toEqual(new Set([6]));
+});

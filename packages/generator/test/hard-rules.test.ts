@@ -73,10 +73,11 @@ it('gives the same plan for the same request and seed', () => {
 });
 
 it.each([
-  ['no equipment', [], 950],
-  ['a full gym', fullGym, 990],
-])('varies 1,000 spins with %s', (_, kit, fewest) => {
-  const { different, formats } = variety({ profile: athlete('intermediate', kit) });
+  ['novice', 'no equipment', [], 950],
+  ['intermediate', 'no equipment', [], 950],
+  ['intermediate', 'a full gym', fullGym, 990],
+])('varies 1,000 %s spins with %s', (level, _, kit, fewest) => {
+  const { different, formats } = variety({ profile: athlete(level, kit) });
   expect(different).toBeGreaterThanOrEqual(fewest);
   expect(Math.max(...Object.values(formats))).toBeLessThanOrEqual(400);
 });

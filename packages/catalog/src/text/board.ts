@@ -103,7 +103,9 @@ export function describePlan(plan: WorkoutPlan, { weightUnit, loadStandard }: Te
   const parts = repeatsOf(plan.blocks).map((repeat) => {
     const work = repeat.block.items.map((item) => phraseOf(repeat.block, item, options));
     const rest = restOf(repeat);
-    return `${headingOf(repeat)}: ${work.join(', ')}${rest ? `; ${rest}` : ''}`;
+    // One line has no "Min 1:" to show that the stations take turns.
+    const turns = repeat.block.rotate && work.length > 1 ? ', alternating' : '';
+    return `${headingOf(repeat)}${turns}: ${work.join(', ')}${rest ? `; ${rest}` : ''}`;
   });
   return (plan.name ? `${plan.name}: ` : '') + parts.join('; ');
 }

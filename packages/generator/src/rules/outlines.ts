@@ -32,8 +32,8 @@ export const outlines: readonly Outline[] = [
   { minutes: [14, 17], weight: 3, blocks: ['emom'], movements: [3, 5] },
 
   { minutes: [18, 20], weight: 0.6, blocks: ['rounds'], movements: [3, 4] },
-  { minutes: [18, 20], weight: 2.6, blocks: ['rounds'], movements: [4, 5] },
-  { minutes: [18, 20], weight: 0.5, blocks: ['ladder'], movements: [3, 4] },
+  { minutes: [18, 20], weight: 2.4, blocks: ['rounds'], movements: [4, 5] },
+  { minutes: [18, 20], weight: 0.3, blocks: ['ladder'], movements: [3, 4] },
   { minutes: [18, 20], weight: 1, blocks: ['amrap'], movements: [3, 4] },
   { minutes: [18, 20], weight: 2.3, blocks: ['amrap'], movements: [4, 5] },
   { minutes: [18, 20], weight: 2.7, blocks: ['emom'], movements: [4, 5] },
@@ -41,7 +41,7 @@ export const outlines: readonly Outline[] = [
   // Tabatas with 1:00 rests last 8:40, 13:30 or 18:20.
   { minutes: [8, 9], weight: 1.5, blocks: ['tabata'], movements: [2, 2] },
   { minutes: [13, 14], weight: 1.5, blocks: ['tabata'], movements: [3, 3] },
-  { minutes: [17, 20], weight: 0.6, blocks: ['tabata'], movements: [4, 4] },
+  { minutes: [17, 20], weight: 0.8, blocks: ['tabata'], movements: [4, 4] },
 
   { minutes: [5, 20], weight: 3, blocks: ['chipper'], movements: [4, 5], picks: 4 },
   { minutes: [14, 20], weight: 3, blocks: ['amrap', 'amrap'], movements: [4, 5], picks: 5 },

@@ -1,4 +1,4 @@
-import type { MovementId } from '@workout-timer/catalog';
+import type { Level, MovementId } from '@workout-timer/catalog';
 
 export type RaceStage = {
   id: MovementId;
@@ -30,3 +30,7 @@ export const raceStations: readonly RaceStage[] = [
 /** The minutes that one run and one station take in training. */
 export const pairMinutes = { min: 3, max: 5.5 };
 export const RUNNING_SHARE = 0.5;
+
+/** The Open division throws a lighter ball than a gym's usual one: that of a novice. */
+export const raceLoadLevel = (movementId: string, level: Level): Level =>
+  movementId === 'wall-ball' && level === 'intermediate' ? 'novice' : level;

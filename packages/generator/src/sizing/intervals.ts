@@ -16,7 +16,8 @@ function setOf(
   { times, workSec, mayBeSmall }: { times: number; workSec: number; mayBeSmall: boolean },
   { dice }: Attempt,
 ): Item | undefined {
-  if (keptAmount) return itemOf(move, keptAmount);
+  // A swap may shorten the interval, and the old set may no longer fit it.
+  if (keptAmount && keptAmount * move.unitSec <= workSec) return itemOf(move, keptAmount);
   const [min, max] = move.set;
   const timeAllows = workSec / move.unitSec;
   // An erg's usual set does not fit a minute, and 150 m is still worth rowing.

@@ -12,6 +12,8 @@ import type { Part, Sizer, Station } from './part';
 
 /** Near enough to stop looking for better amounts. */
 const CLOSE_ENOUGH = 0.03;
+/** A set sometimes stops short of the largest allowed, or a small pool would repeat its amounts. */
+const HOLD_BACK = [0.8, 1.15] as const;
 const TYPICAL_ROUNDS = 4;
 /** The rounds that make an AMRAP neither a chipper nor a blur. */
 const AMRAP_ROUNDS = { min: 3, max: 10 };
@@ -31,12 +33,14 @@ const aimSec = (stations: readonly Station[]) =>
 function roundOf(
   stations: readonly Station[],
   { rounds, sec, rangeOf }: { rounds: number; sec: number; rangeOf: (move: Move) => Range },
-  { loose }: Attempt,
+  { loose, dice }: Attempt,
 ): Item[] | undefined {
   const dials = stations.map(({ move, allowance, aim, keptAmount }) => {
     const [min, max] = loose ? [0, longSetRange(move)[1]] : rangeOf(move);
     const share = move.id === FILLER ? MAX_FILLER_SHARE : MAX_MOVEMENT_SHARE;
-    const most = Math.min(max, allowance / rounds, (sec * share) / move.unitSec);
+    const largest = Math.min(max, allowance / rounds, (sec * share) / move.unitSec);
+    const heldBack = Math.max(min, largest * dice.between(...HOLD_BACK));
+    const most = loose ? largest : Math.min(largest, heldBack);
     const choices = move.amounts.filter((amount) => amount >= min && amount <= most);
     return { choices: keptAmount ? [keptAmount] : choices, aim, unitSec: move.unitSec };
   });
