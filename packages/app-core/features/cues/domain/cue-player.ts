@@ -43,7 +43,8 @@ export class CuePlayer {
     if (caused) void this.soundNow(caused);
 
     if (!known || !haveSameFuture(known, this.cues, this.clock().trackMs)) this.render();
-    this.check();
+    // A new run waits for the timer's first check, so that the count-in is painted first.
+    if (known) this.check();
   }
 
   stop(): void {
