@@ -88,3 +88,16 @@ describe("the athlete's own pace", () => {
     expect(slower.range.lowSec).toBeGreaterThan(usual.range.lowSec);
   });
 });
+
+it("gives a benchmark's likely score in its own measure, at the athlete's pace", () => {
+  const history = results(10, 1.3);
+  for (const { plan, reference } of benchmarks) {
+    const usual = planOutlook(plan, { level }).score;
+    const slower = planOutlook(plan, { level, history }).score;
+    expect(usual.measure).toBe(reference.measure);
+    expect(slower.value > usual.value).toBe(reference.measure === 'sec');
+    expect(slower.value).not.toBe(usual.value);
+  }
+  const generated = planFor(sweepRequest(0));
+  expect(planOutlook(generated, generated).score).toBeUndefined();
+});

@@ -4,6 +4,7 @@ import { Text } from '@workout-timer/app-core/components/text';
 import { useCompleteOnboarding } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { View } from 'react-native';
 import { Screen } from '@/src/components/screen';
+import { NewPhoneCard } from '@/src/features/backup/ui/new-phone-card';
 import { useAthleteForm } from '@/src/features/profile/hooks/use-athlete-form';
 import { KitFields } from '@/src/features/profile/ui/kit-fields';
 import { ScalingFields } from '@/src/features/profile/ui/scaling-fields';
@@ -32,8 +33,9 @@ export function OnboardingScreen() {
     >
       <Text variant="small" tone="muted">
         Every workout is built from what you choose here. Skip for bodyweight only. You can change
-        it all later, or import a backup, under You.
+        it all later under You.
       </Text>
+      <NewPhoneCard />
       <ScalingFields control={control} />
       <KitFields control={control} />
     </Screen>

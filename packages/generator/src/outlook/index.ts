@@ -1,4 +1,5 @@
 import {
+  benchmarkById,
   blockClockSec,
   hasMaxReps,
   TABATA,
@@ -6,10 +7,18 @@ import {
   type Level,
   type LoadStandard,
   type LogEntry,
+  type Reference,
   type WorkoutPlan,
 } from '@workout-timer/catalog';
 import { roundSec } from '../allowance';
-import { estimateSec, predictRounds, predictSec, sumOf } from '../estimate';
+import {
+  estimateSec,
+  fittedModel,
+  predictorOf,
+  predictRounds,
+  predictSec,
+  sumOf,
+} from '../estimate';
 import { ownPaceOf } from './own-pace';
 
 export type BlockOutlook =
@@ -27,7 +36,9 @@ export type PlanOutlook = {
   estimateSec: number;
   /** The likely finish. A plan that the clock ends has none. */
   range?: { lowSec: number; highSec: number };
-  /** Whether the range and the blocks follow the athlete's own results. */
+  /** A benchmark's likely result: its seconds, rounds or reps. */
+  score?: { measure: Reference['measure']; value: number };
+  /** Whether the score, the range and the blocks follow the athlete's own results. */
   ownPace: boolean;
   /** One for each block of the plan. */
   blocks: BlockOutlook[];
@@ -90,8 +101,13 @@ export function planOutlook(plan: WorkoutPlan, athlete: Athlete): PlanOutlook {
     Math.max(likelySec + racedSec * SPREAD, anchorSec + (racedSec * SPREAD) / 2),
   );
 
+  const measure = benchmarkById(plan.benchmarkId ?? '')?.reference.measure;
+  const countIn = (counted: Reference['measure']) =>
+    predictorOf(fittedModel, level, loadStandard).score(plan.blocks, counted) / pace;
+
   return {
     estimateSec: shownSec,
+    ...(measure && { score: { measure, value: measure === 'sec' ? likelySec : countIn(measure) } }),
     ...(raced.length > 0 && { range }),
     ownPace: ownPace !== undefined,
     blocks: plan.blocks.map(outlookOf),

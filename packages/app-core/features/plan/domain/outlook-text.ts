@@ -8,6 +8,14 @@ export function estimateText({ estimateSec, range }: PlanOutlook): string {
   return range ? `About ${length}` : length;
 }
 
+/** "About 6 min", "About 14 rounds": a benchmark's likely result. */
+export function scoreText({ score }: PlanOutlook): string | undefined {
+  if (!score) return undefined;
+  const { measure, value } = score;
+  if (measure === 'sec') return `About ${minutes(value)} min`;
+  return `About ${countOf(Math.round(value), measure === 'rounds' ? 'round' : 'rep')}`;
+}
+
 export function rangeText({ range, ownPace }: PlanOutlook): string | undefined {
   if (!range) return undefined;
   const { lowSec, highSec } = range;

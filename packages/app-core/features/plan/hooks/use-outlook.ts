@@ -3,7 +3,7 @@ import { planOutlook } from '@workout-timer/generator';
 import { useMemo } from 'react';
 import { useLog } from '../../records/hooks/use-log';
 import { useProfile } from '../../records/hooks/use-profile';
-import { blockOutlookText, estimateText, rangeText } from '../domain/outlook-text';
+import { blockOutlookText, estimateText, rangeText, scoreText } from '../domain/outlook-text';
 
 export type Outlook = ReturnType<typeof useOutlook>;
 
@@ -20,6 +20,8 @@ export function useOutlook(plan: WorkoutPlan) {
     return {
       estimate: estimateText(outlook),
       range: rangeText(outlook),
+      score: scoreText(outlook),
+      ownPace: outlook.ownPace,
       noteFor: (blockIndex: number) => notes[blockIndex],
     };
   }, [plan, level, loadStandard, history]);

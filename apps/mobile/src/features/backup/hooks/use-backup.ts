@@ -39,6 +39,8 @@ function failureText({ step }: Task, error: Error): string {
   return error instanceof StorageError ? `${error.message} ${failure}` : failure;
 }
 
+export type Backup = ReturnType<typeof useBackup>;
+
 /** Export and import, one task at a time. */
 export function useBackup() {
   const client = useQueryClient();

@@ -1,17 +1,15 @@
 import { Card } from '@workout-timer/app-core/components/card';
-import { Notice } from '@workout-timer/app-core/components/notice';
 import { SettingRow } from '@workout-timer/app-core/components/setting-row';
 import { UnreadableNotice } from '@workout-timer/app-core/features/records/ui/unreadable-notice';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useBackup } from '../hooks/use-backup';
-import { ImportPreview } from './import-preview';
-import { ProgressBar } from './progress-bar';
+import { BackupStatus } from './backup-status';
 
 export function BackupSection() {
-  const { progress, preview, success, failure, ...backup } = useBackup();
-  const isBusy = progress !== undefined;
+  const backup = useBackup();
+  const isBusy = backup.progress !== undefined;
   return (
     <Card title="Your data" hint="There is no account. An export is your backup.">
       <UnreadableNotice lasting />
@@ -36,16 +34,7 @@ export function BackupSection() {
         disabled={isBusy}
         onPress={backup.chooseBackup}
       />
-      {progress && <ProgressBar {...progress} />}
-      {success !== undefined && <Notice kind="success" message={success} />}
-      {failure !== undefined && <Notice kind="error" message={failure} />}
-      {preview && (
-        <ImportPreview
-          plan={preview}
-          onConfirm={() => backup.confirmImport(preview)}
-          onCancel={backup.cancelImport}
-        />
-      )}
+      <BackupStatus backup={backup} />
     </Card>
   );
 }
