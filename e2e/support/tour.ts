@@ -77,7 +77,7 @@ export async function tour(page: Page, look: (screen: string) => Promise<void>) 
   await stop('saved', heading('Saved'));
   await tap(page, 'Done');
 
-  await stop('log', heading('Log'));
+  await stop('log', page.locator('canvas'));
   await button(page, /^AMRAP/)
     .first()
     .click();

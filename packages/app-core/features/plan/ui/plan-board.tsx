@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/text';
+import { unbroken } from '../domain/unbroken';
 import { formatTones } from './format-tones';
 import { useColors } from '../../../theme/colors';
 
@@ -60,7 +61,7 @@ export function PlanBoard({ plan, options, size = 'phone', noteFor, wrapLine }: 
               {lines.map((line, index) => {
                 const text = (
                   <Text variant="plain" className={`shrink ${type.line}`}>
-                    {line.text}
+                    {unbroken(line.text)}
                   </Text>
                 );
                 return <View key={index}>{wrapLine ? wrapLine(line, text) : text}</View>;

@@ -2,6 +2,7 @@ import { describeItem } from '@workout-timer/catalog';
 import type { ClockFace } from '@workout-timer/clock';
 import { View } from 'react-native';
 import { Text } from '../../../components/text';
+import { unbroken } from '../../plan/domain/unbroken';
 import { nextText } from '../domain/clock-text';
 import { useProfile } from '../../records/hooks/use-profile';
 
@@ -28,7 +29,7 @@ export function WorkList({ face, fontSize = 22, inline }: Props) {
       )}
       {face.items.map((item, index) => (
         <Text key={index} variant="display" className="text-center" style={{ fontSize }}>
-          {describeItem(item, options)}
+          {unbroken(describeItem(item, options))}
         </Text>
       ))}
       {next !== undefined && (
