@@ -26,8 +26,9 @@ export function Button({
   icon,
   variant = 'secondary',
   stacked,
-  busy,
-  disabled,
+  // Never undefined: Android keeps a view disabled until it is told `false`.
+  busy = false,
+  disabled = false,
   className,
   ...rest
 }: Props) {

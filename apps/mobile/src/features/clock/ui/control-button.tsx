@@ -32,7 +32,8 @@ export function ControlButton({ control: { action, label, disabled }, isMain }: 
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
+      // Android keeps a view disabled until it is told `false`.
+      disabled={disabled ?? false}
       onPress={() => (action === 'score' ? navigation.navigate('Score') : tap(action))}
       className={`select-none items-center justify-center rounded-3xl px-1 active:opacity-60 ${shape} ${fill || 'bg-raised'} ${disabled ? 'opacity-40' : ''}`}
     >
