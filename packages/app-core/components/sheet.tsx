@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,15 +14,20 @@ type Props = {
   visible: boolean;
   /** Without it the sheet cannot be dismissed: the athlete must answer it. */
   onClose?: () => void;
-  /** Runs once the sheet has left. iOS cannot present anything else before that. */
+  /** Runs once the sheet has slid away. */
   onHidden?: () => void;
+  /**
+   * For a sheet that is the whole of a modal route. It then opens no native modal of its own: iOS
+   * refuses one while the route is being presented, and React Native does not try again.
+   */
+  inModalRoute?: boolean;
   /** Gives the full height to a child that scrolls by itself. */
   tall?: boolean;
   children: ReactNode;
 };
 
 /** The only user of react-native-modal, so that it can be replaced in one place. */
-export function Sheet({ title, visible, onClose, onHidden, tall, children }: Props) {
+export function Sheet({ title, visible, onClose, onHidden, inModalRoute, tall, children }: Props) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const room = height - insets.top - 24;
@@ -34,6 +39,7 @@ export function Sheet({ title, visible, onClose, onHidden, tall, children }: Pro
   return (
     <Modal
       isVisible={visible}
+      coverScreen={!inModalRoute || Platform.OS === 'web'}
       aria-label={title}
       onBackdropPress={() => onClose?.()}
       onBackButtonPress={() => onClose?.()}

@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { membershipStatus } from '../domain/membership-text';
 import { Checkout } from './checkout';
+import { LegalText } from './legal-text';
 import { RestoreNotice } from './restore-notice';
 
 export function Paywall({ onClosed }: { onClosed: () => void }) {
@@ -29,6 +30,7 @@ export function Paywall({ onClosed }: { onClosed: () => void }) {
       visible={visible}
       onClose={close}
       onHidden={onClosed}
+      inModalRoute
     >
       {owned && <Notice kind="success" message={membershipStatus(held)} />}
       <View role="list" className="gap-1.5">
@@ -51,6 +53,7 @@ export function Paywall({ onClosed }: { onClosed: () => void }) {
           restore.mutate(undefined, { onSuccess: ({ active }) => active && !owned && close() })
         }
       />
+      <LegalText />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { Notice } from '@workout-timer/app-core/components/notice';
 import { SettingRow } from '@workout-timer/app-core/components/setting-row';
 import { isAvailableAsync, requestReview } from 'expo-store-review';
 import Star from 'lucide-react-native/icons/star';
+import { LegalText } from '@/src/features/billing/ui/legal-text';
 
 async function askForRating() {
   if (!(await isAvailableAsync())) throw new Error('No store on this device takes ratings.');
@@ -18,6 +19,7 @@ export function AboutSection() {
       {rating.isError && (
         <Notice message="Rating works in the app from the App Store or Google Play." />
       )}
+      <LegalText />
     </Card>
   );
 }
