@@ -2,14 +2,14 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { attempt } from '../../../lib/attempt';
+import { createQueue } from '../../../lib/queue';
 
 const TAG = 'workout';
 
 // In turn, because a browser cannot give up a lock that it has not finished taking.
-let lastCall: Promise<unknown> = Promise.resolve();
-function inTurn(call: (tag: string) => Promise<void>) {
-  lastCall = lastCall.then(() => attempt(() => call(TAG)));
-}
+const enqueue = createQueue();
+const inTurn = (call: (tag: string) => Promise<void>) =>
+  void attempt(() => enqueue(() => call(TAG)));
 
 /** Keeps the screen on while `active`. */
 export function useStayAwake(active: boolean): void {
