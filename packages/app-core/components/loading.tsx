@@ -4,9 +4,9 @@ import { Text } from './text';
 
 export function Loading({ label }: { label: string }) {
   return (
-    <View className="items-center gap-3 py-10">
-      <ActivityIndicator color={useColors().accent} aria-label={label} />
-      <Text variant="small" tone="muted" aria-hidden>
+    <View accessible role="progressbar" aria-label={label} className="items-center gap-3 py-10">
+      <ActivityIndicator color={useColors().accent} aria-hidden />
+      <Text variant="small" tone="muted">
         {label}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../lib/use-announcement';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -17,6 +18,7 @@ type Props = { kind?: keyof typeof kinds; message: string; children?: ReactNode 
 /** A message that a screen reader announces. Children are the actions that answer it. */
 export function Notice({ kind = 'info', message, children }: Props) {
   const { icon, tone, border, role } = kinds[kind];
+  useAnnouncement(message);
   return (
     <View className={`gap-3 rounded-2xl border bg-bar p-3 ${border}`}>
       <View className="flex-row items-center gap-2">

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../lib/use-announcement';
 import { useColors } from '../theme/colors';
 import { Text } from './text';
 
@@ -13,6 +14,7 @@ type Props = TextInputProps & {
 
 export function TextField({ label, hideLabel, hint, error, className, ...input }: Props) {
   const colors = useColors();
+  useAnnouncement(error);
   return (
     <View className={`gap-1.5 ${className ?? ''}`}>
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -21,7 +23,8 @@ export function TextField({ label, hideLabel, hint, error, className, ...input }
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-xl border bg-bar px-3 py-2 font-normal text-base text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${error ? 'border-danger' : 'border-outline'}`}
+        // Not `text-base`, whose line height pushes typed text off centre on iOS.
+        className={`rounded-xl border bg-bar px-3 py-2 font-normal text-[1rem] text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'} ${error ? 'border-danger' : 'border-outline'}`}
         {...input}
       />
       {error !== undefined && (

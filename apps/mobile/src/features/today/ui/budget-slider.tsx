@@ -31,7 +31,8 @@ export function BudgetSlider({ minutes, onChange }: Props) {
           onPress={() => onChange(minutes - 1)}
         />
         <Slider
-          aria-label="Time budget in minutes"
+          // The native slider does not translate `aria-label`.
+          accessibilityLabel="Time budget in minutes"
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={minutes}
