@@ -5,6 +5,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from './use-field-in-view';
 
 type Props = {
   title: string;
@@ -64,9 +65,17 @@ export function Screen({
 
 /** A scrolling column of cards, kept to a readable width. */
 export function Page({ children }: { children: ReactNode }) {
+  const { content, scrollProps } = useFieldInView();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} style={{ flex: 1 }}>
-      <View className="w-full max-w-[720px] gap-3 self-center p-4">{children}</View>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      style={{ flex: 1 }}
+      {...scrollProps}
+    >
+      <View ref={content} className="w-full max-w-[720px] gap-3 self-center p-4">
+        {children}
+      </View>
     </ScrollView>
   );
 }
