@@ -82,6 +82,7 @@ test('reloading at any point loses nothing and logs nothing twice', async ({ pag
     await tap(page, choice);
   };
   await startPlan(page, benchmark('the-chief'));
+  await skip(page, 1);
   await tap(page, 'Pause');
   await shows(page, 'Paused');
   await reloadAnd('Resume workout');

@@ -93,6 +93,8 @@ test('with sound and haptics off, the clock runs in silence', async ({ page }) =
 test('a pause is silent, and sound comes back after a reload', async ({ page }) => {
   const heard = await openToday(page, emomRun(5), { countInSec: 10 });
   await tap(page, 'Start');
+  // Any sooner would be a double tap on Start.
+  await page.waitForTimeout(500);
   await tap(page, 'Pause');
   await page.waitForTimeout(8000);
   expect(await heard.beeps()).toBe(0);

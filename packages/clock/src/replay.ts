@@ -1,7 +1,7 @@
 import type { ClockEvent, Run } from '@workout-timer/catalog';
 import { isPaused, toTrackMs, type Pause } from './pauses';
 import { endOfPhases, phaseAt } from './phases';
-import { countTap, emptyTally, type Tally } from './tally';
+import { countTap, DOUBLE_TAP_MS, emptyTally, type Tally } from './tally';
 
 /** A run with its events applied. Pauses stand apart from the tally because Undo leaves them be. */
 export type Replay = { tally: Tally; pauses: readonly Pause[] };
@@ -14,6 +14,12 @@ export const endTapMs = ({ tally }: Replay): number | undefined =>
 export const trackMsAt = (replay: Replay, atMs: number): number =>
   Math.min(toTrackMs(replay.pauses, endTapMs(replay) ?? atMs), endOfPhases(replay.tally.phases));
 
+/** Pause appears where Start was, and Resume where Pause was, so a double tap would undo itself. */
+function hasJustToggled(pauses: readonly Pause[], atMs: number): boolean {
+  const { fromMs = 0, toMs = 0 } = pauses.at(-1) ?? {};
+  return atMs - (isPaused(pauses) ? fromMs : toMs) <= DOUBLE_TAP_MS;
+}
+
 /** Returns the same replay when the event changes nothing. */
 function apply(run: Run, replay: Replay, { type, atMs }: ClockEvent): Replay {
   const { tally, pauses } = replay;
@@ -25,10 +31,10 @@ function apply(run: Run, replay: Replay, { type, atMs }: ClockEvent): Replay {
 
   switch (type) {
     case 'pause':
-      if (isPaused(pauses)) return replay;
+      if (isPaused(pauses) || hasJustToggled(pauses, atMs)) return replay;
       return { tally, pauses: [...pauses, { fromMs: atMs, toMs: Infinity }] };
     case 'resume':
-      if (!isPaused(pauses)) return replay;
+      if (!isPaused(pauses) || hasJustToggled(pauses, atMs)) return replay;
       return { tally, pauses: pauses.map((p) => ({ ...p, toMs: Math.min(p.toMs, atMs) })) };
     case 'end':
       return { pauses, tally: { ...tally, tap: { type, atMs }, before: tally } };

@@ -26,7 +26,7 @@ export type Tally = {
   before?: Tally;
 };
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /**
  * The taps that each format counts. The clock itself counts intervals. The rest after a timed block

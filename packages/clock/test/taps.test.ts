@@ -38,6 +38,18 @@ describe('a double tap', () => {
     expect(readClock(runOf([amrap(60)], ['round', 5], ['round', 5.401]), at(6)).round).toBe(2);
   });
 
+  test('on Start does not pause the count-in', () => {
+    const run = recordTap(runOf([amrap(60)]), { type: 'pause', atMs: 200 });
+    expect(readClock(run, 1000).state).toBe('countIn');
+  });
+
+  test('on Pause stays paused, and on Resume keeps running', () => {
+    const paused = [['pause', 5], ['resume', 5.2]];
+    expect(readClock(runOf([amrap(60)], ...paused), at(6)).state).toBe('paused');
+    const resumed = runOf([amrap(60)], ...paused, ['resume', 9], ['pause', 9.2]);
+    expect(readClock(resumed, at(10)).state).toBe('running');
+  });
+
   test('on Finish does not finish the next block as well', () => {
     const run = runOf([forTime(3), forTime(3)], ['finishBlock', 50], ['finishBlock', 50.2]);
     expect(readClock(run, at(51))).toMatchObject({ state: 'running', blockIndex: 1 });
