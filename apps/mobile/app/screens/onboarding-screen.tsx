@@ -20,7 +20,13 @@ export function OnboardingScreen() {
         <>
           {error && <Notice kind="error" message={error.message} />}
           <View className="flex-row gap-2">
-            <Button label="Skip" className="flex-1" onPress={() => complete({})} />
+            <Button
+              label="Skip"
+              className="flex-1"
+              onPress={handleSubmit((choices) =>
+                complete({ ...choices, equipment: [], skills: [] }),
+              )}
+            />
             <Button
               label="Save"
               variant="primary"

@@ -7,6 +7,10 @@ import {
   type WeightUnit,
   type WorkoutPlan,
 } from '@workout-timer/catalog';
+import { parseLoad } from './typed-text';
+
+/** A board in kilos and a board in pounds can differ by this much for the same load. */
+const UNIT_ROUNDING_KG = 1.5;
 
 const itemsOf = (plan: WorkoutPlan): Item[] => plan.blocks.flatMap((block) => block.items);
 
@@ -28,4 +32,13 @@ export function boardLoads(plan: WorkoutPlan, unit: WeightUnit): NonNullable<Log
     heaviest.set(movementId, Math.max(shownKg, heaviest.get(movementId) ?? 0));
   }
   return [...heaviest].map(([movementId, loadKg]) => ({ movementId, loadKg }));
+}
+
+/** Whether any typed load, one for each of `loadedMovementIds`, is under the whiteboard's. */
+export function isLighterThanBoard(entry: LogEntry, typed: string[], unit: WeightUnit): boolean {
+  const movementIds = loadedMovementIds(entry);
+  return boardLoads(entry.planSnapshot, unit).some(({ movementId, loadKg }) => {
+    const lifted = parseLoad(typed[movementIds.indexOf(movementId)] ?? '', unit);
+    return lifted.ok && lifted.value < loadKg - UNIT_ROUNDING_KG;
+  });
 }

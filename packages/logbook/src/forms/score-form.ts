@@ -1,6 +1,7 @@
 import {
   formatDuration,
   fromKg,
+  limits,
   scoreKindOf,
   type LogEntry,
   type ScoreKind,
@@ -80,6 +81,16 @@ function loadsOf(entry: LogEntry, typedKg: (number | undefined)[], unit: WeightU
   });
 }
 
+/** An EMOM cannot be scored with more intervals than it has. */
+function parseRounds(text: string, plan: LogEntry['planSnapshot']): Parsed<number> {
+  const parsed = parseCount(text);
+  if (!parsed.ok || scoreKindOf(plan) !== 'intervals') return parsed;
+  const most = plan.blocks.reduce((sum, { rounds = limits.count.max }) => sum + rounds, 0);
+  return parsed.value <= most
+    ? parsed
+    : { ok: false, message: `This workout has only ${most} intervals.` };
+}
+
 /** Checks the typed values and gives `entry` with them applied. */
 export function scoreFormSchema(entry: LogEntry, unit: WeightUnit, now: Date) {
   const asked = scoreFieldsByKind[scoreKindOf(entry.planSnapshot)];
@@ -93,7 +104,7 @@ export function scoreFormSchema(entry: LogEntry, unit: WeightUnit, now: Date) {
     v.object({
       ...scoreValuesSchema.entries,
       time: score('time', parseTime),
-      rounds: score('rounds', parseCount),
+      rounds: score('rounds', (text) => parseRounds(text, entry.planSnapshot)),
       reps: score('reps', parseCount),
       loads: v.array(
         typedAs<number | undefined>((text) => (isBlank(text) ? nothing : parseLoad(text, unit))),

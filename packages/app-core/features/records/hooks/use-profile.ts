@@ -42,6 +42,5 @@ export function useUpdateProfile() {
   });
 }
 
-/** Pass `{}` for Skip. */
 export const useCompleteOnboarding = () =>
   useMutation({ mutationFn: (choices: ProfileChanges) => profileRepository.create(choices) });

@@ -5,11 +5,12 @@ import {
   scoreKindOf,
   textLength,
 } from '@workout-timer/catalog';
-import { loadedMovementIds, scoreFieldsByKind } from '@workout-timer/logbook';
+import { isLighterThanBoard, loadedMovementIds, scoreFieldsByKind } from '@workout-timer/logbook';
 import Flag from 'lucide-react-native/icons/flag';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '../../../components/card';
+import { Notice } from '../../../components/notice';
 import { SegmentedControl } from '../../../components/segmented-control';
 import { SwitchRow } from '../../../components/switch-row';
 import type { ScoreForm } from '../hooks/use-score-form';
@@ -95,7 +96,17 @@ function LoadsCard({ form, entry, weightUnit }: ScoreForm) {
           selectTextOnFocus
         />
       ))}
+      <ScaledReminder form={form} entry={entry} weightUnit={weightUnit} />
     </Card>
+  );
+}
+
+/** RX is preselected, so a lighter bar would otherwise pass for an RX best. */
+function ScaledReminder({ form, entry, weightUnit }: ScoreForm) {
+  const [rx, loads] = useWatch({ control: form.control, name: ['rx', 'loads'] });
+  if (!rx || !isLighterThanBoard(entry, loads, weightUnit)) return null;
+  return (
+    <Notice message="That is lighter than prescribed. Choose Scaled to keep your RX results true." />
   );
 }
 

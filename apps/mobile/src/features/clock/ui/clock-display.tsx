@@ -9,6 +9,12 @@ import { RunNotices } from './run-notices';
 
 type Props = { face: ClockFace; header: HeaderProps; width: number };
 
+/** A lone station has the room to be read from across the gym. */
+function workFontSize(lines: number, width: number): number {
+  if (lines === 1) return Math.min(34, width / 11.5);
+  return Math.min(lines > 3 ? 20 : 24, width / 16);
+}
+
 /** For an upright screen: the digits take the width, and the movements the height that is left. */
 export function TallDisplay({ face, header, width }: Props) {
   return (
@@ -20,7 +26,7 @@ export function TallDisplay({ face, header, width }: Props) {
       <RunNotices />
       <View className="mt-1 flex-1 overflow-hidden rounded-3xl bg-card">
         <ScrollView tabIndex={0} contentContainerClassName="grow justify-center p-3">
-          <WorkList face={face} fontSize={Math.min(face.items.length > 3 ? 20 : 24, width / 16)} />
+          <WorkList face={face} fontSize={workFontSize(face.items.length, width)} />
         </ScrollView>
       </View>
     </View>

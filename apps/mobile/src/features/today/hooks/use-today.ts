@@ -7,7 +7,7 @@ import {
 import { newId } from '@workout-timer/app-core/lib/id';
 import type { GeneratorMode } from '@workout-timer/catalog';
 import { generatePlan, swapMovement, type PlanResult } from '@workout-timer/generator';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useGate } from '@/src/features/billing/hooks/use-gate';
 import { askTheSame, suitsAthlete, wishesOf, type Wishes } from '../domain/wishes';
 
@@ -27,6 +27,11 @@ export function useToday() {
   const current = draft?.planId === plan?.id ? draft : undefined;
   const wishes = current?.wishes ?? answered;
 
+  const result = useMemo(
+    () => plan && history?.find((entry) => entry.planSnapshot.id === plan.id),
+    [history, plan],
+  );
+
   const inputs = () => ({
     profile,
     history,
@@ -37,9 +42,9 @@ export function useToday() {
 
   const replacePlan = (mode: GeneratorMode, build: () => PlanResult) =>
     gate(featureByMode[mode], () => {
-      const result = build();
-      setDraft({ planId: plan?.id, wishes, refusal: result.ok ? undefined : result.message });
-      if (result.ok) update.mutate({ todayPlan: result.plan, defaultBudgetMin: wishes.budgetMin });
+      const built = build();
+      setDraft({ planId: plan?.id, wishes, refusal: built.ok ? undefined : built.message });
+      if (built.ok) update.mutate({ todayPlan: built.plan, defaultBudgetMin: wishes.budgetMin });
     });
 
   const generate = (asked: Wishes, excludedEquipment: string[], previous?: typeof plan) =>
@@ -49,6 +54,8 @@ export function useToday() {
 
   return {
     plan,
+    /** The latest entry for this plan, once it has been done. */
+    result,
     wishes,
     error: current?.refusal ?? update.error?.message,
     isOutdated: plan !== undefined && !suitsAthlete(plan, profile),

@@ -8,9 +8,9 @@ import type { Today } from '../hooks/use-today';
 type Props = { today: Today; inSideBar: boolean };
 
 export function MainActions({ today, inSideBar }: Props) {
-  const { plan, wishes, spin, hasNewWishes, isOutdated } = today;
+  const { plan, result, wishes, spin, hasNewWishes, isOutdated } = today;
   const startWorkout = useStartWorkout();
-  const isReady = plan !== undefined && !hasNewWishes && !isOutdated;
+  const isReady = plan !== undefined && !result && !hasNewWishes && !isOutdated;
   const shape = inSideBar ? 'flex-1 max-h-28' : 'min-w-[45%] grow';
 
   return (

@@ -7,7 +7,6 @@ import { Text } from '@workout-timer/app-core/components/text';
 import { useOutlook } from '@workout-timer/app-core/features/plan/hooks/use-outlook';
 import { OutlookSummary } from '@workout-timer/app-core/features/plan/ui/outlook-summary';
 import { PlanBoard } from '@workout-timer/app-core/features/plan/ui/plan-board';
-import { useLog } from '@workout-timer/app-core/features/records/hooks/use-log';
 import { useProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import {
   useSavedPlans,
@@ -17,6 +16,7 @@ import {
   formatScore,
   planTitle,
   type BoardSection,
+  type LogEntry,
   type WorkoutPlan,
 } from '@workout-timer/catalog';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -24,22 +24,21 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 type Props = {
   plan: WorkoutPlan;
+  done: LogEntry | undefined;
   /** False on a cover screen, which has no room for a 44 pt row per movement. */
   canSwap: boolean;
   onRegenerate: () => void;
   onSwap: (movementId: string) => void;
 };
 
-export function PlanCard({ plan, canSwap, onRegenerate, onSwap }: Props) {
+export function PlanCard({ plan, done, canSwap, onRegenerate, onSwap }: Props) {
   const profile = useProfile();
   const outlook = useOutlook(plan);
-  const { data: log } = useLog();
-  const done = useMemo(() => log?.find((entry) => entry.planSnapshot.id === plan.id), [log, plan]);
   const isSaved = useSavedPlans().data?.some(({ id }) => id === plan.id);
   const save = useSavePlan();
 

@@ -21,6 +21,7 @@ export function TodayContent({ today, layout }: { today: Today; layout: Posture[
       )}
       <PlanCard
         plan={plan}
+        done={today.result}
         canSwap={layout !== 'cover'}
         onRegenerate={today.regenerate}
         onSwap={today.swap}
