@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import type { StackRoutes } from '@/src/lib/routes';
 import { BenchmarkScreen } from '../screens/benchmark-screen';
 import { ClockScreen } from '../screens/clock-screen';
@@ -11,13 +12,17 @@ import { PaywallScreen } from '../screens/paywall-screen';
 import { SavedPlansScreen } from '../screens/saved-plans-screen';
 import { ScoreScreen } from '../screens/score-screen';
 import { ShareCardScreen } from '../screens/share-card-screen';
+import { asScene } from './scene';
 import { Tabs } from './tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
+// In a browser, an opaque screen would discard the layout of those under it. A Scene hides them.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 export function Stack({ onboarded }: { onboarded: boolean }) {
   return (
-    <Navigator screenOptions={{ headerShown: false }}>
+    <Navigator screenOptions={{ headerShown: false, presentation }} screenLayout={asScene}>
       {onboarded ? (
         <>
           <Screen name="Tabs" component={Tabs} />

@@ -1,3 +1,4 @@
+import { Deferred } from '@workout-timer/app-core/components/deferred';
 import { Screen } from '@/src/components/screen';
 import { BackupSection } from '@/src/features/backup/ui/backup-section';
 import { MembershipSection } from '@/src/features/billing/ui/membership-section';
@@ -10,9 +11,11 @@ export function YouScreen() {
     <Screen title="You" kind="tab">
       <AthleteSettings />
       <ClockSettings />
-      <BackupSection />
-      <MembershipSection />
-      <AboutSection />
+      <Deferred>
+        <BackupSection />
+        <MembershipSection />
+        <AboutSection />
+      </Deferred>
     </Screen>
   );
 }

@@ -25,8 +25,11 @@ function countByDay(entries: readonly LogEntry[]): Map<string, number> {
 /** Consecutive calendar days with a workout. A `today` without one is still open, and breaks nothing. */
 export function currentStreak(entries: readonly LogEntry[], today: string): number {
   // A bare date parses as UTC, where every day is equally long.
-  const daysAgo = (day: string) => (Date.parse(today) - Date.parse(day)) / millisecondsInDay;
-  const trained = new Set([...countByDay(entries).keys()].map(daysAgo));
+  const todayMs = Date.parse(today);
+  const daysAgo = (day: string) => (todayMs - Date.parse(day)) / millisecondsInDay;
+  const trained = new Set(
+    entries.filter((entry) => !entry.deleted).map((entry) => daysAgo(localDayOf(entry))),
+  );
   const latest = trained.has(0) ? 0 : 1;
   let streak = 0;
   while (trained.has(latest + streak)) streak += 1;
@@ -35,9 +38,10 @@ export function currentStreak(entries: readonly LogEntry[], today: string): numb
 
 /** The twelve weeks that end with `today`, oldest day first. */
 export function heatmapDays(entries: readonly LogEntry[], today: string): HeatmapDay[] {
-  const counts = countByDay(entries);
+  const firstDay = shiftDay(today, 1 - HEATMAP_DAYS);
+  const counts = countByDay(entries.filter((entry) => localDayOf(entry) >= firstDay));
   return Array.from({ length: HEATMAP_DAYS }, (_, index) => {
-    const day = shiftDay(today, index + 1 - HEATMAP_DAYS);
+    const day = shiftDay(firstDay, index);
     return { day, count: counts.get(day) ?? 0 };
   });
 }

@@ -17,8 +17,11 @@ const profileQuery = liveQuery<Profile | null>('profile', {
     }),
 });
 
-/** Its data is null until onboarding is done. */
-export const useStoredProfile = () => useQuery(profileQuery);
+/**
+ * Its data is null until onboarding is done. Each edit is read back from storage, and sharing keeps
+ * what it left alone from looking new to the screens.
+ */
+export const useStoredProfile = () => useQuery({ ...profileQuery, structuralSharing: true });
 
 export function useProfile(): FullProfile {
   const { data } = useStoredProfile();

@@ -15,8 +15,9 @@ type Props = {
 
 /** Holds the place of a Skia canvas, so that the screen neither waits for Skia nor jumps. */
 export function Drawing({ label, height, children }: Props) {
-  const drawings = useQuery(drawingsQuery);
   const [width, setWidth] = useState(0);
+  // Starting Skia can wait until the screen has been laid out.
+  const drawings = useQuery({ ...drawingsQuery, enabled: width > 0 });
 
   if (drawings.isError) {
     return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Button } from '@workout-timer/app-core/components/button';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
 import { Loading } from '@workout-timer/app-core/components/loading';
@@ -9,11 +8,10 @@ import { UnreadableNotice } from '@workout-timer/app-core/features/records/ui/un
 import type { LogEntry } from '@workout-timer/catalog';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { View } from 'react-native';
+import { List } from '@/src/components/list';
 import { Page } from '@/src/components/screen';
 import { EntryRow } from './entry-row';
 import { LogSummary } from './log-summary';
-
-const idOf = (entry: LogEntry) => entry.id;
 
 const renderRow = ({ item }: { item: LogEntry }) => (
   <View className="pb-2">
@@ -53,16 +51,11 @@ export function LogList() {
     );
   }
   return (
-    <View className="w-full max-w-[720px] flex-1 self-center">
-      <FlashList
-        data={log.data}
-        keyExtractor={idOf}
-        renderItem={renderRow}
-        ListHeaderComponent={<LogSummary entries={log.data} />}
-        contentContainerStyle={{ padding: 16 }}
-        // Left on, a new entry would scroll the summary out of sight to hold the old first row still.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </View>
+    <List
+      data={log.data}
+      renderItem={renderRow}
+      initialNumToRender={2}
+      ListHeaderComponent={<LogSummary entries={log.data} />}
+    />
   );
 }

@@ -15,7 +15,7 @@ export const LogSummary = memo(function LogSummary({ entries }: { entries: reado
   const streak = currentStreak(entries, today);
   const { workouts, minutes, rxPercent } = monthStats(entries, today);
   return (
-    <View className="gap-3 pb-2">
+    <View className="gap-3 pb-2 pt-4">
       <UnreadableNotice />
       <Card>
         <Stat label="Streak" value={countOf(streak, 'day')} icon={Flame} tone="orange" />

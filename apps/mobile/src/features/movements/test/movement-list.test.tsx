@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { movementById } from '@workout-timer/catalog';
 import { MovementList } from '../ui/movement-list';
 
-// FlashList finishes its layout on timers, which would outlive the test.
+// The list adds its rows on timers, which would outlive the test.
 jest.useFakeTimers();
 
 const few = ['burpee', 'row', 'thruster'].map(movementById);

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Button } from '@workout-timer/app-core/components/button';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
 import { TextField } from '@workout-timer/app-core/components/text-field';
@@ -6,6 +5,8 @@ import type { Movement } from '@workout-timer/catalog';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { List } from '@/src/components/list';
 import { searchMovements } from '../domain/search';
 import { MovementRow } from './movement-row';
 
@@ -23,6 +24,7 @@ export function MovementList({ movements, selectedIds, maxSelected = Infinity, o
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const found = useMemo(() => searchMovements(movements, query), [movements, query]);
+  const press = useLatestCallback(onPress);
   const isFull = selectedIds !== undefined && selectedIds.length >= maxSelected;
 
   return (
@@ -39,20 +41,20 @@ export function MovementList({ movements, selectedIds, maxSelected = Infinity, o
         onChangeText={setTyped}
         className="px-4 py-3"
       />
-      <FlashList
+      <List
         // A new search starts from the top.
         key={query}
         data={found}
-        keyExtractor={({ id }) => id}
+
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+
         renderItem={({ item }) => (
           <MovementRow
             movement={item}
             checked={selectedIds?.includes(item.id)}
             disabled={isFull && !selectedIds.includes(item.id)}
-            onPress={() => onPress(item.id)}
+            onPress={press}
           />
         )}
         ListEmptyComponent={

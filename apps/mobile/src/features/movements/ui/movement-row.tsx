@@ -4,6 +4,7 @@ import type { Tone } from '@workout-timer/app-core/theme/colors';
 import type { Movement } from '@workout-timer/catalog';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { equipmentText } from '../domain/facts';
 
 const strips: Record<Movement['pattern'], Tone> = {
@@ -20,10 +21,15 @@ type Props = {
   /** Makes the row a checkbox. */
   checked?: boolean;
   disabled?: boolean;
-  onPress: () => void;
+  onPress: (movementId: string) => void;
 };
 
-export function MovementRow({ movement, checked, disabled, onPress }: Props) {
+export const MovementRow = memo(function MovementRow({
+  movement,
+  checked,
+  disabled,
+  onPress,
+}: Props) {
   const isCheckbox = checked !== undefined;
   const tick = <Icon of={checked ? CircleCheck : Circle} tone={checked ? 'accent' : 'outline'} />;
   return (
@@ -37,8 +43,8 @@ export function MovementRow({ movement, checked, disabled, onPress }: Props) {
       strip={strips[movement.pattern]}
       trailing={isCheckbox ? tick : undefined}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => onPress(movement.id)}
       className={`mb-2 ${disabled ? 'opacity-40' : ''}`}
     />
   );
-}
+});

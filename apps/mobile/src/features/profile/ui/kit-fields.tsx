@@ -1,6 +1,7 @@
 import { Card } from '@workout-timer/app-core/components/card';
 import { Checklist } from '@workout-timer/app-core/components/checklist';
 import { Chip } from '@workout-timer/app-core/components/chip';
+import { Deferred } from '@workout-timer/app-core/components/deferred';
 import { Text } from '@workout-timer/app-core/components/text';
 import { equipment, equipmentGroups, skills } from '@workout-timer/catalog';
 import { View } from 'react-native';
@@ -36,9 +37,11 @@ export function KitFields({ control }: { control: Control<AthleteChoices> }) {
           </View>
         ))}
       </Card>
-      <Card title="Skills" hint="These are only prescribed once you tick them.">
-        <Checklist label="Skills" options={skills} value={held.value} onChange={held.onChange} />
-      </Card>
+      <Deferred>
+        <Card title="Skills" hint="These are only prescribed once you tick them.">
+          <Checklist label="Skills" options={skills} value={held.value} onChange={held.onChange} />
+        </Card>
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { ConfirmDialog } from '@workout-timer/app-core/components/confirm-dialog';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
 import {
@@ -9,6 +8,7 @@ import type { SavedPlan } from '@workout-timer/catalog';
 import { Loading } from '@workout-timer/app-core/components/loading';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
+import { List } from '@/src/components/list';
 import { SavedPlanRow } from './saved-plan-row';
 
 export function SavedPlanList({ onOpen }: { onOpen: (plan: SavedPlan) => void }) {
@@ -30,10 +30,10 @@ export function SavedPlanList({ onOpen }: { onOpen: (plan: SavedPlan) => void })
 
   return (
     <>
-      <FlashList
+      <List
         data={plans}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={{ padding: 16 }}
+
+        contentContainerStyle={{ paddingTop: 16 }}
         renderItem={({ item }) => (
           <SavedPlanRow
             plan={item}

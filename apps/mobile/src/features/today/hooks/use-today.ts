@@ -8,6 +8,7 @@ import { newId } from '@workout-timer/app-core/lib/id';
 import type { GeneratorMode } from '@workout-timer/catalog';
 import { generatePlan, swapMovement, type PlanResult } from '@workout-timer/generator';
 import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useGate } from '@/src/features/billing/hooks/use-gate';
 import { askTheSame, suitsAthlete, wishesOf, type Wishes } from '../domain/wishes';
 
@@ -21,7 +22,8 @@ export function useToday() {
   const gate = useGate();
 
   const plan = profile.todayPlan;
-  const answered = wishesOf(plan, profile.defaultBudgetMin);
+  const { defaultBudgetMin } = profile;
+  const answered = useMemo(() => wishesOf(plan, defaultBudgetMin), [plan, defaultBudgetMin]);
   // Tied to the plan, so that the controls follow one that comes from Saved plans or from sync.
   const [draft, setDraft] = useState<{ planId?: string; wishes: Wishes; refusal?: string }>();
   const current = draft?.planId === plan?.id ? draft : undefined;
@@ -43,8 +45,9 @@ export function useToday() {
   const replacePlan = (mode: GeneratorMode, build: () => PlanResult) =>
     gate(featureByMode[mode], () => {
       const built = build();
-      setDraft({ planId: plan?.id, wishes, refusal: built.ok ? undefined : built.message });
-      if (built.ok) update.mutate({ todayPlan: built.plan, defaultBudgetMin: wishes.budgetMin });
+      if (!built.ok) return setDraft({ planId: plan?.id, wishes, refusal: built.message });
+      update.mutate({ todayPlan: built.plan, defaultBudgetMin: wishes.budgetMin });
+      if (current?.refusal) setDraft({ planId: plan?.id, wishes });
     });
 
   const generate = (asked: Wishes, excludedEquipment: string[], previous?: typeof plan) =>
@@ -61,15 +64,19 @@ export function useToday() {
     isOutdated: plan !== undefined && !suitsAthlete(plan, profile),
     hasNewWishes: !askTheSame(wishes, answered),
 
-    wish: (changes: Partial<Wishes>) =>
+    // These keep their identity, so that a card is redrawn only when what it shows has changed.
+    wish: useLatestCallback((changes: Partial<Wishes>) =>
       gate(changes.mode && featureByMode[changes.mode], () =>
         setDraft({ planId: plan?.id, wishes: { ...wishes, ...changes } }),
       ),
+    ),
     /** A fresh plan, from all of the athlete's equipment. */
     spin: () => generate(wishes, [], plan),
-    regenerate: () => generate(wishes, plan?.excludedEquipment ?? [], plan),
-    exclude: (equipmentIds: string[]) => generate(answered, equipmentIds),
-    swap: (movementId: string) =>
-      plan && replacePlan(answered.mode, () => swapMovement({ plan, movementId, ...inputs() })),
+    regenerate: useLatestCallback(() => generate(wishes, plan?.excludedEquipment ?? [], plan)),
+    exclude: useLatestCallback((equipmentIds: string[]) => generate(answered, equipmentIds)),
+    swap: useLatestCallback(
+      (movementId: string) =>
+        plan && replacePlan(answered.mode, () => swapMovement({ plan, movementId, ...inputs() })),
+    ),
   };
 }

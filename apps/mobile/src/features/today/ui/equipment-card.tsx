@@ -6,11 +6,12 @@ import { useProfile } from '@workout-timer/app-core/features/records/hooks/use-p
 import { equipmentName, planEquipment, type WorkoutPlan } from '@workout-timer/catalog';
 import Ban from 'lucide-react-native/icons/ban';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 type Props = { plan: WorkoutPlan; onExclude: (equipmentIds: string[]) => void };
 
-export function EquipmentCard({ plan, onExclude }: Props) {
+export const EquipmentCard = memo(function EquipmentCard({ plan, onExclude }: Props) {
   const used = planEquipment(plan, useProfile().equipment);
   const excluded = plan.excludedEquipment;
 
@@ -39,4 +40,4 @@ export function EquipmentCard({ plan, onExclude }: Props) {
       })}
     </Card>
   );
-}
+});

@@ -24,7 +24,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 type Props = {
@@ -36,7 +36,7 @@ type Props = {
   onSwap: (movementId: string) => void;
 };
 
-export function PlanCard({ plan, done, canSwap, onRegenerate, onSwap }: Props) {
+export const PlanCard = memo(function PlanCard({ plan, done, canSwap, onRegenerate, onSwap }: Props) {
   const profile = useProfile();
   const outlook = useOutlook(plan);
   const isSaved = useSavedPlans().data?.some(({ id }) => id === plan.id);
@@ -83,4 +83,4 @@ export function PlanCard({ plan, done, canSwap, onRegenerate, onSwap }: Props) {
       {save.error && <Notice kind="error" message={save.error.message} />}
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { Deferred } from '@workout-timer/app-core/components/deferred';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
 import { Notice } from '@workout-timer/app-core/components/notice';
 import Dices from 'lucide-react-native/icons/dices';
@@ -13,7 +14,11 @@ import { WishesCard } from './wishes-card';
 export function TodayContent({ today, layout }: { today: Today; layout: Posture['layout'] }) {
   const { plan } = today;
   const wishes = <WishesCard wishes={today.wishes} wish={today.wish} />;
-  const equipment = plan && <EquipmentCard plan={plan} onExclude={today.exclude} />;
+  const equipment = plan && (
+    <Deferred>
+      <EquipmentCard plan={plan} onExclude={today.exclude} />
+    </Deferred>
+  );
   const workout = plan ? (
     <>
       {today.isOutdated && (

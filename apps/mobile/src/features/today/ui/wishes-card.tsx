@@ -4,6 +4,7 @@ import { SegmentedControl } from '@workout-timer/app-core/components/segmented-c
 import { featureByMode } from '@workout-timer/app-core/features/billing/domain/gates';
 import { useEntitlement } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
 import { bodyParts } from '@workout-timer/catalog';
+import { memo } from 'react';
 import type { Today } from '../hooks/use-today';
 import { BudgetSlider } from './budget-slider';
 import { MovementPicks } from './movement-picks';
@@ -15,7 +16,10 @@ const modes = [
   { value: 'hyrox', label: 'Hyrox' },
 ] as const;
 
-export function WishesCard({ wishes, wish }: Pick<Today, 'wishes' | 'wish'>) {
+export const WishesCard = memo(function WishesCard({
+  wishes,
+  wish,
+}: Pick<Today, 'wishes' | 'wish'>) {
   const isMember = useEntitlement().data?.active;
   return (
     <>
@@ -47,4 +51,4 @@ export function WishesCard({ wishes, wish }: Pick<Today, 'wishes' | 'wish'>) {
       </Card>
     </>
   );
-}
+});

@@ -1,0 +1,6 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+/** For what lies below the fold: it is drawn just after the rest, and yields to taps meanwhile. */
+export function Deferred({ children }: { children: ReactNode }) {
+  return useDeferredValue(children, null);
+}
