@@ -52,10 +52,7 @@ test('a repeat benchmark adds an entry, and a free athlete sees no badge', async
     await expect(result(page)).toHaveText(new RegExp(`${time}RX$`));
     await tap(page, 'Done');
   }
-  await expect(rows(page)).toHaveCount(2);
-  // The list recycles its rows, so only their places tell the order.
-  const top = async (hasText) => (await rows(page).filter({ hasText }).boundingBox()).y;
-  expect(await top(/4:30RX$/)).toBeLessThan(await top(/5:00RX$/));
+  await expect(rows(page)).toHaveText([/4:30RX$/, /5:00RX$/]);
 });
 
 test('a score out of range gets a message at its field, and keeps what was typed', async ({

@@ -12,7 +12,7 @@ import { PaywallScreen } from '../screens/paywall-screen';
 import { SavedPlansScreen } from '../screens/saved-plans-screen';
 import { ScoreScreen } from '../screens/score-screen';
 import { ShareCardScreen } from '../screens/share-card-screen';
-import { asScene } from './scene';
+import { scenes } from './scene';
 import { Tabs } from './tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
@@ -22,7 +22,7 @@ const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 export function Stack({ onboarded }: { onboarded: boolean }) {
   return (
-    <Navigator screenOptions={{ headerShown: false, presentation }} screenLayout={asScene}>
+    <Navigator screenOptions={{ headerShown: false, presentation }} {...scenes}>
       {onboarded ? (
         <>
           <Screen name="Tabs" component={Tabs} />

@@ -5,7 +5,7 @@ import { LogScreen } from '../screens/log-screen';
 import { MovementsScreen } from '../screens/movements-screen';
 import { TodayScreen } from '../screens/today-screen';
 import { YouScreen } from '../screens/you-screen';
-import { asScene } from './scene';
+import { scenes } from './scene';
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -14,7 +14,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={asScene}
+      {...scenes}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
