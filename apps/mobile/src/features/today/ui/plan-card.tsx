@@ -36,7 +36,13 @@ type Props = {
   onSwap: (movementId: string) => void;
 };
 
-export const PlanCard = memo(function PlanCard({ plan, done, canSwap, onRegenerate, onSwap }: Props) {
+export const PlanCard = memo(function PlanCard({
+  plan,
+  done,
+  canSwap,
+  onRegenerate,
+  onSwap,
+}: Props) {
   const profile = useProfile();
   const outlook = useOutlook(plan);
   const isSaved = useSavedPlans().data?.some(({ id }) => id === plan.id);
