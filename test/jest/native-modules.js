@@ -18,3 +18,9 @@ jest.mock('expo-notifications', () =>
 );
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 jest.mock('expo-video', () => require('@/src/features/movements/test/fake-video'));
+jest.mock('react-native-health-connect', () => ({
+  ExerciseType: { HIGH_INTENSITY_INTERVAL_TRAINING: 36 },
+  initialize: jest.fn(async () => true),
+  getGrantedPermissions: jest.fn(async () => []),
+  insertRecords: jest.fn(),
+}));

@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { View } from 'react-native';
 import { RunHost } from '@/src/features/clock/ui/run-host';
+import { OtherDevices } from '@/src/features/devices/ui/other-devices';
 import { HingeProvider } from '@/src/features/posture/hooks/use-posture';
 import { Navigation } from './navigation/navigation';
 import { Stack } from './navigation/stack';
@@ -40,6 +41,7 @@ function App() {
 
   return (
     <Navigation>
+      {profile && <OtherDevices />}
       <RunHost>
         <Stack onboarded={profile !== null} />
       </RunHost>

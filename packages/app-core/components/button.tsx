@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+import { ActivityIndicator, Platform, Pressable, type PressableProps } from 'react-native';
 import { useColors } from '../theme/colors';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -10,6 +10,9 @@ const variants = {
   danger: { box: 'border-danger bg-bar', tone: 'danger' },
   quiet: { box: 'border-transparent', tone: 'accent' },
 } as const;
+
+/** Shows which button a TV's remote is on. */
+const focusRing = Platform.isTV ? 'border-4 focus:border-sky' : '';
 
 type Props = Omit<PressableProps, 'children' | 'disabled'> & {
   label: string;
@@ -40,7 +43,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`min-h-12 ${stacked ? '' : 'flex-row'} items-center justify-center gap-2 rounded-2xl border px-3 py-2 active:opacity-60 ${box} ${disabled ? 'opacity-40' : ''} ${className ?? ''}`}
+      className={`min-h-12 ${stacked ? '' : 'flex-row'} items-center justify-center gap-2 rounded-2xl border px-3 py-2 active:opacity-60 ${focusRing} ${box} ${disabled ? 'opacity-40' : ''} ${className ?? ''}`}
       {...rest}
     >
       {busy ? (

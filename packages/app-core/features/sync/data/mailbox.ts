@@ -3,6 +3,7 @@ import {
   CloudStorageError,
   CloudStorageErrorCode,
 } from 'react-native-cloud-storage';
+import { attempt } from '../../../lib/attempt';
 import { packBatch, unpackBatch } from '../domain/batch';
 import { SyncRefusal, type SyncStore } from '../domain/sync-store';
 import { folderStore, isJsonName, newBatchName, type Folder } from './folder-store';
@@ -38,8 +39,9 @@ export function iPhoneStore(folder: Folder): SyncStore {
   return {
     async push(records) {
       const profile = records.find(({ kind }) => kind === 'profile');
-      if (profile) await post(PROFILE_KEY, packBatch([profile]));
       await files.push(records);
+      // A mailbox that refuses costs the TV this plan, and must not hold up the log.
+      if (profile) await attempt(() => post(PROFILE_KEY, packBatch([profile])));
     },
 
     async pull(since) {

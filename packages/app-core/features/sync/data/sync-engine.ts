@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { compareContent } from '@workout-timer/logbook';
 import { createQueue } from '../../../lib/queue';
+import { createListeners } from '../../records/domain/listeners';
 import { documentQuery } from '../../records/hooks/live-query';
 import { keyOf } from '../domain/sync-record';
 import type { SyncStore } from '../domain/sync-store';
@@ -11,6 +12,9 @@ import { localRecords, mergeIncoming, reportSetAside } from './local-records';
 const BATCH_SIZE = 500;
 
 const inTurn = createQueue();
+const storeChanges = createListeners<[]>();
+
+export const onStoreChange = storeChanges.subscribe;
 
 export const ledgerQuery = documentQuery(ledgerDocument);
 
@@ -49,4 +53,4 @@ export const syncOnce = (store: SyncStore, client: QueryClient) =>
   });
 
 /** For a folder or account that may be a different one: read all of it, then send what it lacks. */
-export const forgetStore = () => inTurn(() => ledgerDocument.remove());
+export const forgetStore = () => inTurn(() => ledgerDocument.remove()).then(storeChanges.notify);

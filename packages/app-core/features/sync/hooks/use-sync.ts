@@ -2,7 +2,7 @@ import { notifyManager, queryOptions, useQueryClient } from '@tanstack/react-que
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { onLocalChange } from '../data/local-records';
-import { syncOnce } from '../data/sync-engine';
+import { onStoreChange, syncOnce } from '../data/sync-engine';
 import { backoffMs } from '../domain/backoff';
 import { SyncRefusal, type SyncStore } from '../domain/sync-store';
 
@@ -45,14 +45,14 @@ export function useSync(store: SyncStore, { enabled, pollMs }: Options): void {
     }
 
     syncSoon();
-    const stopFollowing = onLocalChange(syncSoon);
+    const stops = [onLocalChange(syncSoon), onStoreChange(syncSoon)];
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') syncSoon();
     });
     // A poll during a backoff joins that attempt instead of starting another.
     const poll = setInterval(sync, pollMs);
     return () => {
-      stopFollowing();
+      stops.forEach((stop) => stop());
       appState.remove();
       clearInterval(poll);
       clearTimeout(settling);

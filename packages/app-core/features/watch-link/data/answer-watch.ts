@@ -1,6 +1,9 @@
 import type { Entitlement, LogEntry } from '@workout-timer/catalog';
+import * as v from 'valibot';
 import { mergeIncoming, profileRecords } from '../../sync/data/local-records';
 import { listenFor, requestSchema, type Link, type Reply, type Request } from '../domain/messages';
+
+const resultSchema = v.object({ kind: v.literal('entry') });
 
 type Phone = {
   readEntitlement: () => Promise<Entitlement | null>;
@@ -10,7 +13,8 @@ type Phone = {
 /** The phone's side. It takes results after a lapse too: they were earned, and exist nowhere else. */
 export function answerWatch(link: Link, { readEntitlement, onResult }: Phone): () => void {
   async function answer(request: Request) {
-    if (request.ask === 'push') {
+    // The watch's profile is only a copy of the phone's, so nothing but results is taken.
+    if (request.ask === 'push' && v.is(resultSchema, request.record)) {
       const [stored] = await mergeIncoming([request.record]);
       // It was set aside. With no reply the watch keeps it, for a version that can read it.
       if (!stored) return;

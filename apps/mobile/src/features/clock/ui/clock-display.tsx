@@ -4,8 +4,8 @@ import { WorkList } from '@workout-timer/app-core/features/run/ui/work-list';
 import type { ClockFace } from '@workout-timer/clock';
 import { ScrollView, View } from 'react-native';
 import { ClockHeader, type HeaderProps } from './clock-header';
-import { ProgressLine } from './progress-line';
-import { RunNotices } from './run-notices';
+import { ProgressLine } from '@workout-timer/app-core/features/run/ui/progress-line';
+import { RunNotices } from '@workout-timer/app-core/features/run/ui/run-notices';
 
 type Props = { face: ClockFace; header: HeaderProps; width: number };
 

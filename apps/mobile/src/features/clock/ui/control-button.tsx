@@ -8,7 +8,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Pressable } from 'react-native';
-import type { Control } from '../domain/controls';
+import type { Control } from '@workout-timer/app-core/features/run/domain/controls';
 
 const icons: Partial<Record<Control['action'], LucideIcon>> = {
   pause: Pause,

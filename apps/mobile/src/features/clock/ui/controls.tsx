@@ -1,6 +1,6 @@
 import type { ClockFace } from '@workout-timer/clock';
 import { View } from 'react-native';
-import { controlsOf } from '../domain/controls';
+import { controlsOf } from '@workout-timer/app-core/features/run/domain/controls';
 import { ControlButton } from './control-button';
 
 type Props = {

@@ -4,10 +4,10 @@ import { CountInDial } from '@workout-timer/app-core/features/run/ui/count-in-di
 import { WorkList } from '@workout-timer/app-core/features/run/ui/work-list';
 import type { ClockFace } from '@workout-timer/clock';
 import { ScrollView, View } from 'react-native';
-import { pauseControl } from '../domain/controls';
+import { pauseControl } from '@workout-timer/app-core/features/run/domain/controls';
 import { ClockHeader, type HeaderProps } from './clock-header';
 import { ControlButton } from './control-button';
-import { RunNotices } from './run-notices';
+import { RunNotices } from '@workout-timer/app-core/features/run/ui/run-notices';
 
 type Props = { face: ClockFace; header: HeaderProps; width: number; height: number };
 

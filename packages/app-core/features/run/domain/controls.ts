@@ -1,4 +1,4 @@
-import { undoLabels } from '@workout-timer/app-core/features/run/domain/clock-text';
+import { undoLabels } from './clock-text';
 import type { ClockEvent } from '@workout-timer/catalog';
 import { isOver, type ClockFace } from '@workout-timer/clock';
 

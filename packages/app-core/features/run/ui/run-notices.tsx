@@ -1,5 +1,5 @@
-import { Notice } from '@workout-timer/app-core/components/notice';
-import { useActiveRun } from '@workout-timer/app-core/features/run/hooks/use-active-run';
+import { Notice } from '../../../components/notice';
+import { useActiveRun } from '../hooks/use-active-run';
 import { use } from 'react';
 import { SoundFailedContext } from '../hooks/sound-failed-context';
 

@@ -1,4 +1,4 @@
-import { Text } from '@workout-timer/app-core/components/text';
+import { Text } from '../../../components/text';
 import type { ClockFace } from '@workout-timer/clock';
 
 /** Where the athlete stands: "3 rounds + 4 reps", "Interval 2 of 8 · 19 reps". */

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+const steps: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
+
+function buttons(): HTMLElement[] {
+  const scope = document.querySelector('[role=dialog]') ?? document;
+  return [...scope.querySelectorAll<HTMLElement>('button:enabled')];
+}
+
+function moveFocus(step: number) {
+  const all = buttons();
+  const index = all.findIndex((button) => button === document.activeElement);
+  all.at(index < 0 ? 0 : (index + step) % all.length)?.focus();
+}
+
+/** In a browser the arrow keys step through the buttons, and one of them always has the focus. */
+export function useRemote(): void {
+  useEffect(() => {
+    function onKey({ key }: KeyboardEvent) {
+      const step = steps[key];
+      if (step) moveFocus(step);
+    }
+    const screenChanges = new MutationObserver(() => moveFocus(0));
+    screenChanges.observe(document.body, { subtree: true, childList: true });
+    document.addEventListener('keydown', onKey);
+    moveFocus(0);
+    return () => {
+      screenChanges.disconnect();
+      document.removeEventListener('keydown', onKey);
+    };
+  }, []);
+}

@@ -1,0 +1,3 @@
+const preset = require('@workout-timer/app-core/theme/tailwind-preset');
+
+module.exports = preset(['./{app,src}/**/*.{ts,tsx}']);

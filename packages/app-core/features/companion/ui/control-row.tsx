@@ -1,0 +1,22 @@
+import type { ClockFace } from '@workout-timer/clock';
+import { Button } from '../../../components/button';
+import { controlsOf, type Control } from '../../run/domain/controls';
+import { useActiveRun } from '../../run/hooks/use-active-run';
+
+/** The phone's clock controls as plain buttons, the main one first. */
+export function ControlRow({ face, className }: { face: ClockFace; className?: string }) {
+  const { tap } = useActiveRun();
+  const { main, finish, others } = controlsOf(face);
+  const controls: Control[] = [main, ...(finish ? [finish] : []), ...others];
+
+  // Never disabled, or a remote would lose its focus. The clock ignores a tap that does not count.
+  return controls.map(({ action, label, disabled }, index) => (
+    <Button
+      key={index === 0 ? 'main' : action}
+      label={label}
+      variant={index === 0 ? 'primary' : 'secondary'}
+      className={`${disabled ? 'opacity-60' : 'opacity-100'} ${className ?? ''}`}
+      onPress={() => action !== 'score' && !disabled && tap(action)}
+    />
+  ));
+}
