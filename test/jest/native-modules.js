@@ -24,3 +24,7 @@ jest.mock('react-native-health-connect', () => ({
   getGrantedPermissions: jest.fn(async () => []),
   insertRecords: jest.fn(),
 }));
+jest.mock('react-native-wear-connectivity', () => ({
+  sendMessage: jest.fn(),
+  watchEvents: { on: () => () => {} },
+}));
