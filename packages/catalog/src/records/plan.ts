@@ -11,8 +11,8 @@ import {
   wholeNumberIn,
 } from './fields';
 
-export const blockFormats = ['forTime', 'amrap', 'emom', 'tabata'] as const;
-export const planFormats = [...blockFormats, 'multiBlock'] as const;
+const blockFormats = ['forTime', 'amrap', 'emom', 'tabata'] as const;
+const planFormats = [...blockFormats, 'multiBlock'] as const;
 export const generatorModes = ['spin', 'bodyPart', 'movement', 'hyrox'] as const;
 
 const secondsSchema = wholeNumberIn({ min: 0, max: limits.timeSec.max });

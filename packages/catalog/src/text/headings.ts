@@ -10,7 +10,7 @@ const formatNames: Record<PlanFormat, string> = {
   multiBlock: 'Multi-block',
 };
 
-export const formatName = (format: PlanFormat): string => formatNames[format];
+const formatName = (format: PlanFormat): string => formatNames[format];
 
 function clockText(block: Block): string {
   const sec = blockClockSec(block) ?? 0;

@@ -6,7 +6,7 @@ import { billing } from '../data/billing';
 import { entitlementDocument } from '../data/entitlement-document';
 import type { Feature } from '../domain/gates';
 
-export const entitlementQuery = documentQuery(entitlementDocument);
+const entitlementQuery = documentQuery(entitlementDocument);
 
 /** Its data is null until something has been bought. */
 export const useEntitlement = () => useQuery(entitlementQuery);
