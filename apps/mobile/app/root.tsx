@@ -1,7 +1,10 @@
 import { AppProviders } from '@workout-timer/app-core/components/app-providers';
 import { Button } from '@workout-timer/app-core/components/button';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
-import { useEntitlementChecks } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
+import {
+  useEntitlement,
+  useEntitlementChecks,
+} from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
 import { useStoredProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { StatusBar } from 'expo-status-bar';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -25,7 +28,11 @@ export function Root() {
 
 function App() {
   const { data: profile, error, refetch } = useStoredProfile();
+  const entitlement = useEntitlement();
   useEntitlementChecks();
+
+  // Otherwise a member's first quick tap could meet the paywall.
+  if (entitlement.isLoading) return null;
 
   if (profile === undefined) {
     return (

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
@@ -27,7 +27,14 @@ type Props = {
 };
 
 /** The only user of react-native-modal, so that it can be replaced in one place. */
-export function Sheet({ title, visible, onClose, onHidden, inModalRoute, tall, children }: Props) {
+export function Sheet(props: Props) {
+  // Most sheets are never opened, and should cost their screen nothing until then.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.visible && !wasOpened) setWasOpened(true);
+  return wasOpened && <Panel {...props} />;
+}
+
+function Panel({ title, visible, onClose, onHidden, inModalRoute, tall, children }: Props) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const room = height - insets.top - 24;

@@ -19,11 +19,12 @@ export function spokenTime(sec: number, countsDown: boolean): string {
 }
 
 /** "Next: 15 Thrusters · 95 lb, 15 Pull-ups", "Next: rest 1:00". */
-export function nextText({ next }: ClockFace, options: TextOptions): string | undefined {
+export function nextText({ next, upNext }: ClockFace, options: TextOptions): string | undefined {
   if (!next) return undefined;
-  if ('restSec' in next) return `Next: rest ${formatDuration(next.restSec)}`;
-  if ('block' in next) return `Next: ${blockHeading(next.block)}`;
-  return `Next: ${next.items.map((item) => describeItem(item, options)).join(', ')}`;
+  const lead = upNext === undefined ? 'Next' : 'Then';
+  if ('restSec' in next) return `${lead}: rest ${formatDuration(next.restSec)}`;
+  if ('block' in next) return `${lead}: ${blockHeading(next.block)}`;
+  return `${lead}: ${next.items.map((item) => describeItem(item, options)).join(', ')}`;
 }
 
 /** Says what Undo will take back. */
