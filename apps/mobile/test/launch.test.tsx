@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { entitlementDocument } from '@workout-timer/app-core/features/billing/data/entitlement-document';
 import { member } from '../../../test/results';
 import { renderApp } from './render-app';
@@ -14,4 +14,8 @@ test('a member never sees a lock, however slowly the membership is read', async 
 
   await renderApp({ profile: {} });
   expect(screen.getByRole('radio', { name: 'Hyrox' })).toBeOnTheScreen();
+
+  // Reads share one queue, so this waits for those that the launch began.
+  AsyncStorage.getItem.mockImplementation(read);
+  await act(() => entitlementDocument.read());
 });
