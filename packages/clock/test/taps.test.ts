@@ -44,7 +44,10 @@ describe('a double tap', () => {
   });
 
   test('on Pause stays paused, and on Resume keeps running', () => {
-    const paused = [['pause', 5], ['resume', 5.2]];
+    const paused = [
+      ['pause', 5],
+      ['resume', 5.2],
+    ];
     expect(readClock(runOf([amrap(60)], ...paused), at(6)).state).toBe('paused');
     const resumed = runOf([amrap(60)], ...paused, ['resume', 9], ['pause', 9.2]);
     expect(readClock(resumed, at(10)).state).toBe('running');
