@@ -53,6 +53,7 @@ export const anyEntry = record(
     durationSec: fc.nat(86_400),
     loads: fc.uniqueArray(anyLoad, { selector: (load) => load.movementId, maxLength: 3 }),
     splitsSec: fc.array(fc.nat(3600), { maxLength: 5 }),
+    stationsSec: fc.array(fc.array(fc.nat(3600), { maxLength: 3 }), { maxLength: 2 }),
     partial: fc.boolean(),
   },
 );

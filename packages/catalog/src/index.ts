@@ -9,7 +9,7 @@ export * from './plan-for-athlete';
 export * from './score';
 export * from './text/board';
 export * from './text/headings';
-export { describeItem, type TextOptions } from './text/item';
+export { describeItem, itemDetails, workText, type TextOptions } from './text/item';
 export * from './text/numbers';
 export * from './benchmarks';
 export * from './benchmarks/types';

@@ -64,7 +64,7 @@ const nearestSize = (choices: readonly Weight[], kg: number): Weight =>
   choices.reduce((best, size) => (Math.abs(size.kg - kg) < Math.abs(best.kg - kg) ? size : best));
 
 /** The closest weight to `kg` that exists in a gym that counts in `unit`. */
-function existingLoadKg(
+export function existingLoadKg(
   kg: number,
   implement: Implement,
   loadStandard: LoadStandard,

@@ -98,6 +98,13 @@ describe('whiteboard text', () => {
     ]);
   });
 
+  it('shows whether longer intervals take turns or hold every movement', () => {
+    const linesFor = (rotate) =>
+      linesOf({ format: 'emom', blocks: [{ ...emom, intervalSec: 120, rounds: 6, rotate }] });
+    expect(linesFor(true).slice(1)).toEqual(['Interval 1: 8 Burpees', 'Interval 2: 0:45 Plank']);
+    expect(linesFor(false)).toEqual(['Every 2:00 for 12 min', '8 Burpees', '0:45 Plank']);
+  });
+
   it('puts a plan on one line', () => {
     expect(describePlan(planOf('fran'), lb)).toBe(
       'Fran: 21-15-9 for time: Thruster 95 lb, Pull-up',

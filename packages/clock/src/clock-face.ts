@@ -1,6 +1,7 @@
 import {
   blockHeading,
   countOf,
+  formatDuration,
   hasMaxReps,
   itemsOfRound,
   type Block,
@@ -8,16 +9,17 @@ import {
   type Item,
   type Run,
 } from '@workout-timer/catalog';
-import { isBetweenBlocks, type Phase } from './phases';
+import { isBetweenBlocks, workOfBlock, type Phase } from './phases';
 import { countsDown, isOver, readClock, type ClockReading } from './read-clock';
 import { replayOf } from './replay';
-import { roundsToDo, tapsCounted, type CountingTap, type Tally } from './tally';
+import { hasStations, roundsToDo } from './stations';
+import { tapsCounted, type CountingTap, type Tally } from './tally';
 
 /** All that a clock shows beside its digits. It changes with a tap or a phase, never with a tick. */
 export type ClockFace = Pick<ClockReading, 'state' | 'blockIndex' | 'phase'> & {
   /** "Block 2 of 5", in a plan of several. */
   blockLabel?: string;
-  /** "Round 2 of 5", "3 rounds + 4 reps", "Interval 4 of 12". */
+  /** "Round 2 of 5", "3 rounds + 4 reps", "Interval 4 of 12", "Station 3 of 16", "Done in 5:02". */
   progress: string;
   /** Reps tapped, where `progress` does not hold them. */
   repsLabel?: string;
@@ -33,17 +35,29 @@ export type ClockFace = Pick<ClockReading, 'state' | 'blockIndex' | 'phase'> & {
   taps: readonly CountingTap[];
   /** The next +1 Round finishes a For Time block. */
   isLastRound: boolean;
-  /** What Undo would take back. A last round's tap is given as the Finish that it was. */
+  /** The station under way is the last of its block. */
+  isLastStation: boolean;
+  isLastBlock: boolean;
+  /** What Undo would take back. A last round's or station's tap is given as the Finish that it was. */
   undoes?: CountingTap | 'end';
 };
 
-type Position = { block: Block; round: number; reps: number; interval: number; intervals: number };
+type Position = {
+  block: Block;
+  round: number;
+  reps: number;
+  interval: number;
+  intervals: number;
+  /** From 0, in a block that has stations. */
+  station?: number;
+};
 
 const intervalOf = ({ interval, intervals }: Position) =>
   `Interval ${interval + 1} of ${intervals}`;
 
 const progressByFormat: Record<BlockFormat, (position: Position) => string> = {
-  forTime: ({ block, round }) => {
+  forTime: ({ block, round, station }) => {
+    if (station !== undefined) return `Station ${station + 1} of ${block.items.length}`;
     const total = roundsToDo(block);
     return total === 1 ? 'For time' : `Round ${Math.min(round + 1, total)} of ${total}`;
   },
@@ -54,6 +68,13 @@ const progressByFormat: Record<BlockFormat, (position: Position) => string> = {
   emom: intervalOf,
   tabata: intervalOf,
 };
+
+/** In the rest after a For Time block, how long the block took. */
+function blockTimeOf({ phases, finishes }: Tally, phase: Phase) {
+  const work = workOfBlock(phases, phase.blockIndex);
+  if (!work || !isBetweenBlocks(phase) || !finishes[phase.blockIndex]) return undefined;
+  return `Done in ${formatDuration(Math.floor((work.endMs - work.startMs) / 1000))}`;
+}
 
 function repsLabelOf({ block, reps }: Position) {
   const repsAreScore = block.format === 'tabata' || hasMaxReps(block);
@@ -70,16 +91,33 @@ function turnOf({ block, round, interval, intervals }: Position, phase: Phase) {
   return { turn: phase.kind === 'rest' ? interval + 1 : interval, turns: intervals };
 }
 
+/** The work on show, and that of the block's next station, round or interval. */
+function stepsOf(position: Position, phase: Phase): [Item[], Item[]] {
+  const { block, station } = position;
+  const { turn, turns } = turnOf(position, phase);
+  const items = itemsOfRound(block, turn);
+  if (station !== undefined) {
+    return [items.slice(station, station + 1), items.slice(station + 1, station + 2)];
+  }
+  return [items, turn + 1 < turns ? itemsOfRound(block, turn + 1) : []];
+}
+
+function stationOf({ plan }: Run, tally: Tally, block: Block, blockIndex: number) {
+  if (!hasStations(plan, block)) return undefined;
+  const last = block.items.length - 1;
+  return tally.finishes[blockIndex] ? last : (tally.stationsMs[blockIndex]?.length ?? 0);
+}
+
 function workOf(run: Run, position: Position, phase: Phase): Pick<ClockFace, 'items' | 'next'> {
   const { block } = position;
   const nextBlock = run.plan.blocks[phase.blockIndex + 1];
   if (nextBlock && isBetweenBlocks(phase)) return { items: itemsOfRound(nextBlock, 0) };
 
-  const { turn, turns } = turnOf(position, phase);
-  const items = itemsOfRound(block, turn);
-  const turnsDiffer = block.rotate || block.repScheme;
-  if (turnsDiffer && turn + 1 < turns)
-    return { items, next: { items: itemsOfRound(block, turn + 1) } };
+  const [items, nextItems] = stepsOf(position, phase);
+  if (nextItems.length > 0) {
+    const differs = block.rotate || block.repScheme || position.station !== undefined;
+    return differs ? { items, next: { items: nextItems } } : { items };
+  }
   if (!nextBlock) return { items };
   return {
     items,
@@ -115,20 +153,23 @@ export function clockFace(run: Run, atMs: number): ClockFace {
     (other) => other.blockIndex === blockIndex && other.kind === 'work',
   ).length;
   const interval = isBetweenBlocks(phase) ? intervals - 1 : (phase.interval ?? 0);
-  const position = { block, round, reps, interval, intervals };
+  const station = stationOf(run, tally, block, blockIndex);
+  const position = { block, round, reps, interval, intervals, station };
   return {
     state,
     blockIndex,
     phase,
     blockLabel: blocks.length > 1 ? `Block ${blockIndex + 1} of ${blocks.length}` : undefined,
-    progress: progressByFormat[block.format](position),
+    progress: blockTimeOf(tally, phase) ?? progressByFormat[block.format](position),
     repsLabel: repsLabelOf(position),
     ...workOf(run, position, phase),
     upNext: upNextOf(run, phase),
     countsDown: !isOver({ state }) && countsDown(block, phase),
-    blockTaps: tapsCounted(block, 'work'),
-    taps: isOver({ state }) ? [] : tapsCounted(block, phase.kind),
+    blockTaps: tapsCounted(run.plan, block, 'work'),
+    taps: isOver({ state }) ? [] : tapsCounted(run.plan, block, phase.kind),
     isLastRound: block.format === 'forTime' && round + 1 >= roundsToDo(block),
+    isLastStation: station === block.items.length - 1,
+    isLastBlock: blockIndex === blocks.length - 1,
     undoes: undoneBy(tally, phase),
   };
 }

@@ -84,6 +84,10 @@ export function layOutPhases({ plan, countInSec }: Run, finishes: Finishes): Pha
 export const phaseAt = (phases: readonly Phase[], trackMs: number): Phase | undefined =>
   phases.find((phase) => trackMs < phase.endMs);
 
+/** A block's first phase of work, which is all of a For Time block. */
+export const workOfBlock = (phases: readonly Phase[], blockIndex: number): Phase | undefined =>
+  phases.find((phase) => phase.blockIndex === blockIndex && phase.kind === 'work');
+
 export const endOfPhases = (phases: readonly Phase[]): number => phases.at(-1)?.endMs ?? 0;
 
 export const isBetweenBlocks = (phase: Phase): boolean =>

@@ -4,10 +4,12 @@ import {
   type Block,
   type BlockFormat,
   type Run,
+  type WorkoutPlan,
 } from '@workout-timer/catalog';
 import { layOutPhases, type Finishes, type Phase } from './phases';
+import { hasStations, roundsToDo } from './stations';
 
-export type CountingTap = 'round' | 'rep' | 'finishBlock';
+export type CountingTap = 'round' | 'rep' | 'station' | 'finishBlock';
 type Tap = { type: CountingTap; atMs: number };
 export type Count = { rounds: number; reps: number };
 
@@ -19,7 +21,9 @@ export type Tally = {
   counts: Readonly<Record<number, Count>>;
   /** Track time at the end of each round. */
   splitsMs: readonly number[];
-  /** The latest +1 Round or Finish that counted, to tell a double tap by. */
+  /** Track time at the end of each station, by block index. */
+  stationsMs: Readonly<Record<number, readonly number[]>>;
+  /** The latest +1 Round, Next or Finish that counted, to tell a double tap by. */
   lastBigTap?: Tap;
   /** The tap that made this tally, and the tally that it was made from. */
   tap?: Tap | { type: 'end'; atMs: number };
@@ -39,14 +43,16 @@ const tapsByFormat: Record<BlockFormat, Record<'work' | 'rest', readonly Countin
   tabata: { work: ['rep'], rest: ['rep'] },
 };
 
-export function tapsCounted(block: Block, kind: Phase['kind']): readonly CountingTap[] {
+export function tapsCounted(
+  plan: WorkoutPlan,
+  block: Block,
+  kind: Phase['kind'],
+): readonly CountingTap[] {
   if (kind === 'countIn') return [];
+  if (kind === 'work' && hasStations(plan, block)) return ['station', ...tapsByFormat.forTime.work];
   const isMaxEffortEmom = block.format === 'emom' && hasMaxReps(block);
   return tapsByFormat[isMaxEffortEmom ? 'tabata' : block.format][kind];
 }
-
-/** The rounds that finish a For Time block. */
-export const roundsToDo = (block: Block): number => block.repScheme?.length ?? block.rounds ?? 1;
 
 export const countOfBlock = (tally: Tally, blockIndex: number): Count =>
   tally.counts[blockIndex] ?? { rounds: 0, reps: 0 };
@@ -56,12 +62,14 @@ export const emptyTally = (run: Run): Tally => ({
   finishes: {},
   counts: {},
   splitsMs: [],
+  stationsMs: {},
 });
 
 function countAfter(block: Block, { rounds, reps }: Count, tap: CountingTap): Count {
-  // A finished round contains the reps tapped during it, unless the reps are the score.
+  // A finished round or station contains the reps tapped during it, unless the reps are the score.
   const repsKept = hasMaxReps(block) ? reps : 0;
   if (tap === 'finishBlock') return { rounds: roundsToDo(block), reps: repsKept };
+  if (tap === 'station') return { rounds, reps: repsKept };
   const fillsRound =
     block.format === 'amrap' && !hasMaxReps(block) && reps + 1 >= repsPerRound(block, rounds);
   if (tap === 'round' || fillsRound) return { rounds: rounds + 1, reps: repsKept };
@@ -75,12 +83,13 @@ const isDoubleTap = ({ lastBigTap }: Tally, { type, atMs }: Tap) =>
 export function countTap(run: Run, tally: Tally, tap: Tap, phase: Phase, trackMs: number): Tally {
   const { blockIndex } = phase;
   const block = run.plan.blocks[blockIndex];
-  if (!block || !tapsCounted(block, phase.kind).includes(tap.type) || isDoubleTap(tally, tap)) {
-    return tally;
-  }
+  if (!block || !tapsCounted(run.plan, block, phase.kind).includes(tap.type)) return tally;
+  if (isDoubleTap(tally, tap)) return tally;
 
   const was = countOfBlock(tally, blockIndex);
-  const count = countAfter(block, was, tap.type);
+  const stationsMs = tally.stationsMs[blockIndex] ?? [];
+  const isLastStation = tap.type === 'station' && stationsMs.length + 1 === block.items.length;
+  const count = countAfter(block, was, isLastStation ? 'round' : tap.type);
   const next: Tally = {
     ...tally,
     counts: { ...tally.counts, [blockIndex]: count },
@@ -88,6 +97,9 @@ export function countTap(run: Run, tally: Tally, tap: Tap, phase: Phase, trackMs
     before: tally,
   };
   if (tap.type !== 'rep') next.lastBigTap = tap;
+  if (tap.type === 'station') {
+    next.stationsMs = { ...tally.stationsMs, [blockIndex]: [...stationsMs, trackMs] };
+  }
 
   // A Finish that skips rounds is no round's split. A round tapped in the rest was done by the buzzer.
   if (count.rounds === was.rounds + 1) {

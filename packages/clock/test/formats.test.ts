@@ -174,10 +174,28 @@ describe('several blocks', () => {
       ...reps(3, 270),
       ...reps(20, 320),
     );
-    expect(clockFace(run, at(50)).next).toEqual({ restSec: 30 });
+    expect(clockFace(run, at(50)).next).toBeUndefined();
     expect(clockFace(run, at(110))).toMatchObject({ upNext: 'Up next: EMOM 2 min', taps: [] });
     expect(clockFace(run, at(249)).next).toEqual({ block: blocks[2] });
     expect(clockFace(run, at(250))).toMatchObject({ state: 'running', blockLabel: 'Block 3 of 4' });
     expect(scoreOfRun(run)).toMatchObject({ scoreRounds: 5, scoreReps: 23, durationSec: 540 });
   });
+});
+
+test("the rest after a block is named as next only in the block's last round or interval", () => {
+  const tabatas = runOf([tabata({ restAfterSec: 60 }), tabata()]);
+  expect(clockFace(tabatas, at(5)).next).toBeUndefined();
+  expect(clockFace(tabatas, at(25)).next).toBeUndefined();
+  expect(clockFace(tabatas, at(215)).next).toEqual({ restSec: 60 });
+
+  const rounds = runOf([forTime(2, { restAfterSec: 60 }), tabata()], ['round', 50]);
+  expect(clockFace(rounds, at(5)).next).toBeUndefined();
+  expect(clockFace(rounds, at(55)).next).toEqual({ restSec: 60 });
+});
+
+test('the rest after a For Time block shows how long that block took', () => {
+  const run = runOf(benchmark('barbara'), ['round', 300], ['round', 790.5]);
+  expect(clockFace(run, at(310)).progress).toBe('Done in 5:00');
+  expect(clockFace(run, at(500)).progress).toBe('For time');
+  expect(clockFace(run, at(800)).progress).toBe('Done in 5:10');
 });

@@ -11,7 +11,7 @@ import {
   recordTap,
   scoreOfRun,
 } from '../src';
-import { amrap, emom, forTime, planOf, tabata } from './runs';
+import { amrap, chipper, emom, forTime, planOf, tabata } from './runs';
 
 const upTo = (max, min = 1) => fc.integer({ min, max });
 const fields = fc.record({ restAfterSec: fc.constantFrom(0, 1, 3, 20) });
@@ -22,6 +22,7 @@ const anyBlock = fc.oneof(
   fc
     .tuple(upTo(4), upTo(40), fc.boolean(), fields)
     .map(([rounds, intervalSec, rotate, rest]) => emom(rounds, { intervalSec, rotate, ...rest })),
+  fields.map((rest) => chipper(6, rest)),
   fields.map(tabata),
 );
 const anyPlan = fc.oneof(
@@ -29,7 +30,8 @@ const anyPlan = fc.oneof(
   { weight: 1, arbitrary: fc.constantFrom(...benchmarks.map(({ plan }) => plan)) },
 );
 
-const common = ['pause', 'resume', 'resume', 'round', 'round', 'rep', 'rep', 'finishBlock'];
+const counting = ['round', 'round', 'rep', 'rep', 'station', 'station', 'station', 'finishBlock'];
+const common = ['pause', 'resume', 'resume', ...counting];
 // Whole seconds make taps land exactly on boundaries; short gaps make double taps.
 const anyGapMs = fc.oneof(
   upTo(500),
@@ -134,7 +136,7 @@ test('each boundary has exactly one cue, and nothing else has one but its 3-2-1'
 });
 
 test('Undo leaves the clock as if the tap had never been made', () => {
-  const anyTap = fc.constantFrom('round', 'rep', 'finishBlock', 'end');
+  const anyTap = fc.constantFrom('round', 'rep', 'station', 'finishBlock', 'end');
   check(anyRun, anyTap, anyGapMs, anyGapMs, (run, type, beforeMs, afterMs) => {
     const tapped = recordTap(run, { type, atMs: lastTapMs(run) + beforeMs });
     fc.pre(tapped !== run);
@@ -168,6 +170,7 @@ test('any run gives a score that the log accepts', () => {
     'scoreReps',
     'durationSec',
     'splitsSec',
+    'stationsSec',
   ]);
   check(anyRun, (run) => {
     const score = scoreOfRun(run);

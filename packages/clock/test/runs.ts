@@ -8,6 +8,12 @@ const couplet = [item('push-up', 5), item('air-squat', 10)];
 const block = (format, fields) => ({ format, restAfterSec: 0, items: couplet, ...fields });
 
 export const forTime = (rounds, fields = {}) => block('forTime', { rounds, ...fields });
+/** One round of `length` movements: 1 push-up, 2 push-ups and so on. */
+export const chipper = (length, fields = {}) =>
+  forTime(1, {
+    items: Array.from({ length }, (_, index) => item('push-up', index + 1)),
+    ...fields,
+  });
 export const amrap = (durationSec, fields = {}) => block('amrap', { durationSec, ...fields });
 export const emom = (rounds, { intervalSec = 60, ...fields } = {}) =>
   block('emom', { rounds, intervalSec, durationSec: rounds * intervalSec, ...fields });

@@ -38,6 +38,8 @@ export const logEntrySchema = v.object({
   loads: v.optional(v.array(v.object({ movementId: idSchema, loadKg: loadKgSchema }))),
   /** Clock time at the end of each round. */
   splitsSec: v.optional(v.array(quantitySchema)),
+  /** For each block, how long each station took that was tapped off. */
+  stationsSec: v.optional(v.array(v.array(quantitySchema))),
   /** Ended early. */
   partial: v.optional(v.boolean()),
 });

@@ -33,6 +33,8 @@ export const profileSchema = v.object({
   createdAt: v.optional(timestampSchema),
   /** The last change of the kit, level or a setting. Absent until the first one. */
   updatedAt: v.optional(timestampSchema),
+  /** The last change of each of those, by field. Without it, `updatedAt` stands for them all. */
+  editedAt: v.optional(v.record(v.string(), timestampSchema)),
   /** The last change of `todayPlan` or `defaultBudgetMin`, which merge apart from the rest. */
   todayUpdatedAt: v.optional(timestampSchema),
   deleted: v.optional(v.boolean()),

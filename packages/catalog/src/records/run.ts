@@ -3,7 +3,7 @@ import { idSchema, quantitySchema, timestampSchema } from './fields';
 import { planSchema } from './plan';
 
 const clockEventSchema = v.object({
-  type: v.picklist(['pause', 'resume', 'round', 'rep', 'finishBlock', 'undo', 'end']),
+  type: v.picklist(['pause', 'resume', 'round', 'rep', 'station', 'finishBlock', 'undo', 'end']),
   /** From the Start tap, with the count-in and pauses. */
   atMs: quantitySchema,
 });

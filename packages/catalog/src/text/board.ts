@@ -61,12 +61,9 @@ function restOf({ block, count, isLast }: Repeat): string | undefined {
 function lineOf(block: Block, item: Item, index: number, options: TextOptions): string {
   if (block.repScheme)
     return [pluralName(item.movementId), ...itemDetails(item, options)].join(' · ');
-  const isMinuteStation =
-    block.format === 'emom' &&
-    block.rotate &&
-    block.items.length > 1 &&
-    (block.intervalSec ?? 60) === 60;
-  return (isMinuteStation ? `Min ${index + 1}: ` : '') + describeItem(item, options);
+  const takesTurns = block.format === 'emom' && block.rotate && block.items.length > 1;
+  const turn = (block.intervalSec ?? 60) === 60 ? 'Min' : 'Interval';
+  return (takesTurns ? `${turn} ${index + 1}: ` : '') + describeItem(item, options);
 }
 
 /** A plan as it would stand on the gym's whiteboard. */
