@@ -6,7 +6,7 @@ import { sumOf } from './estimate';
 import { countWhere } from './lists';
 import { isCyclic, usesKit, worksAny, type Move } from './move';
 import { SMALL_POOL } from './pool';
-import { goesWith, makesACouplet, spreadsTheWork } from './rules/company';
+import { goesWith, makesACouplet, mostOfAPattern, spreadsTheWork } from './rules/company';
 import { LONG_PLAN_MIN, MAX_MOVEMENT_SHARE, MAX_MOVEMENTS } from './rules/numbers';
 import { lastResort, workPerSec, type BlockKind, type Outline } from './rules/outlines';
 import type { Attempt } from './search';
@@ -21,11 +21,15 @@ const HOPELESS_SHORTFALL = 0.2;
 /** Across this much work, cyclic work goes from a possibility to a certainty. */
 const CYCLIC_FROM_SEC = [600, 1700] as const;
 
+/** Of a long budget: what its cyclic movement should be able to fill before reaching its cap. */
+const LEAST_CYCLIC_SHARE = 1 / 6;
+
 export const isLong = (brief: Brief): boolean => brief.budgetSec > LONG_PLAN_MIN * 60;
 
 /** Whether a kind of block can hold the movement at all. */
 export function suits(kind: BlockKind, move: Move): boolean {
   if (kind === 'tabata') return move.suitsTabata;
+  if (kind === 'emom') return move.suitsMinute;
   if (kind === 'ladder')
     return (move.unit === 'reps' || move.unit === 'calories') && move.set[0] < 20;
   return true;
@@ -37,7 +41,7 @@ export function mayJoin(move: Move, others: readonly Move[], size: number, brief
   const mayRepeat = (isCyclic(move) && size >= 4) || brief.onTarget.has(move);
   const samePattern = countWhere(others, (other) => other.pattern === move.pattern);
   return (
-    (samePattern === 0 || (mayRepeat && samePattern < (move.pattern === 'core' ? 3 : 2))) &&
+    (samePattern === 0 || (mayRepeat && samePattern < (mostOfAPattern[move.pattern] ?? 2))) &&
     (brief.mode !== 'spin' || spreadsTheWork(move, others)) &&
     (size > 2 || brief.mode === 'bodyPart' || makesACouplet(move, others)) &&
     goesWith(move, others)
@@ -78,9 +82,13 @@ function wishesOf({ cast, size, shortSec, cyclicWanted }: Progress, brief: Brief
     mostSec >= shareSec && !caps.some((cap) => takenCaps.includes(cap));
 
   const hasRoomForCyclic = isLong(brief) || size > missedParts.length;
+  const needsCyclic = hasRoomForCyclic && countWhere(cast, isCyclic) < cyclicWanted;
+  const carriesThePlan: Wish = (move) =>
+    isCyclic(move) && move.mostSec >= brief.budgetSec * LEAST_CYCLIC_SHARE;
 
   const wishes: [isWanted: boolean, wish: Wish][] = [
-    [hasRoomForCyclic && countWhere(cast, isCyclic) < cyclicWanted, isCyclic],
+    [needsCyclic && isLong(brief), carriesThePlan],
+    [needsCyclic, isCyclic],
     [missedParts.length > 0, (move) => worksAny(move, missedParts)],
     [needsTarget && isShort, (move) => isOnTarget(move) && lasts(move)],
     [needsTarget && !(isShort && placesLeft === 1), isOnTarget],

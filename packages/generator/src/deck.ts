@@ -14,6 +14,7 @@ export function deckOf(pool: readonly Candidate[], dice: Dice) {
   const queue = pool
     .map(({ move, weight }) => ({ move, weight, turn: waitOf(weight) }))
     .sort((a, b) => a.turn - b.turn);
+  const drawn = new Set<Move>();
 
   /** An allowed movement that grants the first wish that can be met. */
   function draw(wishes: readonly Wish[], isAllowed: Wish): Move | undefined {
@@ -24,10 +25,11 @@ export function deckOf(pool: readonly Candidate[], dice: Dice) {
       card.turn += waitOf(card.weight);
       const later = queue.findIndex(({ turn }) => turn > card.turn);
       queue.splice(later < 0 ? queue.length : later, 0, card);
+      drawn.add(card.move);
       return card.move;
     }
     return undefined;
   }
 
-  return { draw };
+  return { draw, wasDrawn: (move: Move) => drawn.has(move) };
 }

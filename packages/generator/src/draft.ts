@@ -4,6 +4,7 @@ import { movementIdsOf, type Brief } from './brief';
 import { estimateSec, itemSec, sumOf } from './estimate';
 import type { Move } from './move';
 import { BUDGET_TOLERANCE, MAX_REST_SHARE } from './rules/numbers';
+import { raceRun } from './rules/race';
 
 /** A sized plan, with the figures that a coach judges it by. */
 export type Draft = {
@@ -42,6 +43,11 @@ export const targetShare = ({ shareOf, brief }: Draft) =>
 /** Whether a Body Part plan gives the chosen parts no clear majority of its work. */
 export const missesTarget = (draft: Draft): boolean =>
   draft.brief.mode === 'bodyPart' && targetShare(draft) <= 0.52;
+
+/** Whether a Hyrox session hands some legs to other work although the athlete can run. */
+export const mixesRunning = ({ ids, blocks }: Draft): boolean =>
+  ids.includes(raceRun.id) &&
+  blocks.some(({ items }) => items.some((item) => item.standInFor === raceRun.id));
 
 export const missOf = ({ sec, brief }: Draft) => Math.abs(sec / brief.budgetSec - 1);
 

@@ -31,5 +31,6 @@ export const notes = {
     'More work on the parts you chose would be too much in one session, so other work fills the time.',
   spaced:
     'These movements reach a safe volume quickly, so the sets are spread out. Rest for what is left of each interval.',
+  lessRunning: 'More running would be too much in one session, so other work takes some legs.',
   raceRests: 'The rests keep this session to a safe volume for your level.',
 };

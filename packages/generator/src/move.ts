@@ -7,6 +7,7 @@ import {
   lineExtras,
   lookalikes,
   tabataMovements,
+  tooLongForAMinute,
 } from './rules/menu';
 import { boardAmounts } from './rules/numbers';
 import { narrowerSets, volumeClasses, type Range } from './rules/volume';
@@ -27,6 +28,7 @@ export type Move = Movement & {
   appeal: number;
   accessory: boolean;
   highSkill: boolean;
+  suitsMinute: boolean;
   suitsTabata: boolean;
   lookalikes: readonly string[];
   extras?: Pick<Item, 'height' | 'detail'>;
@@ -59,6 +61,7 @@ function readTables(level: Level): ReadonlyMap<string, Move> {
       appeal: appeal.find((row) => isIn(row.ids))?.weight[column] ?? 1,
       accessory: isIn(accessories),
       highSkill: isIn(highSkill),
+      suitsMinute: !isIn(tooLongForAMinute),
       suitsTabata: isIn(tabataMovements),
       lookalikes: lookalikes.filter(isIn).flat(),
       extras: lineExtras[id]?.[level],

@@ -10,7 +10,7 @@ import { unique } from './lists';
 import { notes } from './messages';
 import type { Move } from './move';
 import { raceLoadLevel } from './rules/race';
-import { missesTarget, type Draft } from './draft';
+import { missesTarget, mixesRunning, type Draft } from './draft';
 
 export type PlanResult = { ok: true; plan: WorkoutPlan } | { ok: false; message: string };
 
@@ -46,8 +46,12 @@ function notesOf(draft: Draft): string[] {
   const { blocks, brief } = draft;
   const reasons: [boolean, string][] = [
     [missesTarget(draft), notes.otherWork],
-    [blocks.some(({ intervalSec = 0 }) => intervalSec > 60), notes.spaced],
+    [
+      blocks.some(({ rotate, intervalSec = 0 }) => rotate === true && intervalSec > 60),
+      notes.spaced,
+    ],
     [brief.mode === 'hyrox' && blocks.length > 1, notes.raceRests],
+    [mixesRunning(draft), notes.lessRunning],
   ];
   return reasons.filter(([applies]) => applies).map(([, note]) => note);
 }

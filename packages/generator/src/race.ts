@@ -7,7 +7,14 @@ import { restChoicesSec } from './layout';
 import { countWhere, repeated, sortedBy, unique } from './lists';
 import { itemOf, type Move } from './move';
 import type { Draft } from './draft';
-import { pairMinutes, raceRun, raceStations, RUNNING_SHARE, type RaceStage } from './rules/race';
+import {
+  pairMinutes,
+  raceRun,
+  raceStations,
+  REAL_RUN_WEIGHT,
+  RUNNING_SHARE,
+  type RaceStage,
+} from './rules/race';
 import { bestDraft, type Attempt } from './search';
 import { withRestAfter } from './sizing';
 import { fill } from './sizing/fill';
@@ -18,9 +25,8 @@ type Leg = { stage: RaceStage; move: Move };
 /** The legs of each block, and the rest between blocks. */
 type Course = { blocks: readonly (readonly Leg[])[]; restSec: number };
 
-/** Attempts that keep to one unbroken race with one kind of running. */
-const PURE_ATTEMPTS = 4;
-const ATTEMPTS_TO_IMPROVE = 10;
+/** The first attempts keep to an unbroken race, and the next still to one way of running. */
+const ATTEMPTS = { unbroken: 3, oneWayOfRunning: 6, toImprove: 10 };
 const MAX_BLOCKS = 4;
 
 /** What the athlete can do for a stage, best first. */
@@ -45,28 +51,34 @@ function stationsFor(count: number, running: readonly Move[], { brief, dice }: A
     });
 }
 
+/** A hundred high knees are over in a minute, which is no leg of a long race. */
+function lastsALeg(move: Move, { budgetSec }: Brief): boolean {
+  const longest = Math.min(longSetRange(move)[1], Math.max(...move.amounts));
+  return longest * move.unitSec * raceStations.length >= budgetSec * RUNNING_SHARE;
+}
+
 /** Where one way of running reaches its cap, the legs take turns with another. The last has none. */
 function runningFor({ brief, dice, number, loose }: Attempt): Move[] {
-  const ways = movesFor(raceRun, brief);
-  if (number < PURE_ATTEMPTS) return ways.slice(0, 1);
-  if (!loose) return ways.slice(0, dice.whole(1, 2));
+  const ways = movesFor(raceRun, brief).filter((move) => lastsALeg(move, brief));
+  if (number < ATTEMPTS.oneWayOfRunning) return ways.slice(0, 1);
+  if (!loose) return ways.slice(0, 2);
   return unique([...ways.slice(0, dice.whole(0, 2)), ...ways.slice(-1)]);
 }
 
 function courseFor(attempt: Attempt): Course {
   const { brief, dice, number, loose } = attempt;
-  const isPure = number < PURE_ATTEMPTS;
+  const isUnbroken = number < ATTEMPTS.unbroken;
   const running = runningFor(attempt);
   const pairSec = 60 * dice.between(pairMinutes.min, pairMinutes.max);
-  const usualPairs = Math.min(raceStations.length, brief.budgetSec / pairSec);
-  const pairCount = Math.round(usualPairs * (isPure ? 1 : dice.between(loose ? 1 : 0.8, 1.5)));
+  const usualPairs = brief.budgetSec / pairSec;
+  const pairCount = Math.round(usualPairs * (isUnbroken ? 1 : dice.between(1, 1.5)));
   const pairs = stationsFor(pairCount, running, attempt).map((station, index) => [
     { stage: raceRun, move: running[index % running.length] ?? station.move },
     station,
   ]);
 
   const mostBlocks = Math.min(MAX_BLOCKS, Math.ceil(pairs.length / 2));
-  const blockCount = isPure ? 1 : dice.whole(loose ? mostBlocks : 1, mostBlocks);
+  const blockCount = isUnbroken ? 1 : dice.whole(loose ? mostBlocks : 1, mostBlocks);
   const rests = restChoicesSec(blockCount, brief.budgetSec);
   const restSec = rests[dice.whole(0, rests.length - 1)];
   if (restSec === undefined) return { blocks: [pairs.flat()], restSec: 0 };
@@ -86,9 +98,10 @@ export function sizeCourse(
   const workSec = brief.budgetSec - restSec * (blocks.length - 1);
   const isRun = (leg: Leg) => leg.stage === raceRun;
   const stationSec = sumOf(legs, (leg) => (isRun(leg) ? 0 : doseSec(leg.stage)));
+  const runWeight = ({ move }: Leg) => (move.id === raceRun.id ? REAL_RUN_WEIGHT : 1);
   const shareOf = (leg: Leg) =>
     isRun(leg)
-      ? RUNNING_SHARE / countWhere(legs, isRun)
+      ? (RUNNING_SHARE * runWeight(leg)) / sumOf(legs.filter(isRun), runWeight)
       : ((1 - RUNNING_SHARE) * doseSec(leg.stage)) / stationSec;
 
   // Like legs are sized as one, so that every run is the same length.
@@ -113,14 +126,19 @@ export function sizeCourse(
     ...itemOf(leg.move, amounts[kinds.findIndex((kind) => isLike(leg, kind))] ?? 0),
     ...(leg.move.id !== leg.stage.id && { standInFor: leg.stage.id }),
   });
+  // Where the caps stopped the work short, longer rests make up the time.
+  const spareSec = brief.budgetSec - sumOf(legs, (leg) => itemFor(leg).amount * leg.move.unitSec);
+  const [restAfterSec = restSec] = sortedBy(restChoicesSec(blocks.length, brief.budgetSec), (sec) =>
+    Math.abs(sec * (blocks.length - 1) - spareSec),
+  );
   const sized = blocks.map((each): Block => ({
     format: 'forTime',
     rounds: 1,
-    restAfterSec: restSec,
+    restAfterSec,
     items: each.map(itemFor),
   }));
   return withRestAfter(sized, 0);
 }
 
 export const draftRace = (brief: Brief, dice: Dice): Draft | undefined =>
-  bestDraft(brief, dice, (attempt) => sizeCourse(courseFor(attempt), attempt), ATTEMPTS_TO_IMPROVE);
+  bestDraft(brief, dice, (attempt) => sizeCourse(courseFor(attempt), attempt), ATTEMPTS.toImprove);

@@ -1,9 +1,10 @@
 import type { Block } from '@workout-timer/catalog';
 import { roundSec } from './allowance';
+import { movementIdsOf } from './brief';
 import { isLong } from './cast';
-import { missesTarget, missOf, targetShare, type Draft } from './draft';
+import { missesTarget, missOf, mixesRunning, targetShare, type Draft } from './draft';
 import { itemSec, sumOf } from './estimate';
-import { countWhere } from './lists';
+import { countWhere, unique } from './lists';
 import { isCyclic, usesKit, worksAny } from './move';
 import { FILLER } from './rules/menu';
 import { emomWorkSec, MAX_MOVEMENT_SHARE } from './rules/numbers';
@@ -21,6 +22,10 @@ const offBudget: Fault = (draft) => {
   return cost * missOf(draft) + (isRaced && missOf(draft) > 0.045 ? 1.5 : 0);
 };
 
+/** A small share of an hour is still a long time to be left with. */
+const endsEarly: Fault = ({ sec, brief }) =>
+  0.5 * beyond((brief.budgetSec - sec) / 60, -Infinity, 2);
+
 const lopsidedRound: Fault = ({ blocks, brief: { level } }) =>
   countWhere(blocks, (block) => {
     const mostSec = roundSec(block, level) * MAX_MOVEMENT_SHARE;
@@ -31,18 +36,19 @@ const lopsidedRound: Fault = ({ blocks, brief: { level } }) =>
 const idleMinutes: Fault = ({ blocks, brief: { level } }) =>
   sumOf(blocks, (block) => {
     if (block.format !== 'emom') return 0;
-    const fullness = roundSec(block, level) / block.items.length / emomWorkSec[level];
+    const minutes = ((block.intervalSec ?? 60) / 60) * (block.rotate ? block.items.length : 1);
+    const fullness = roundSec(block, level) / minutes / emomWorkSec[level];
     return (4 * beyond(fullness, 0.65, Infinity)) / blocks.length;
   });
 
 /** Sets too small to be worth starting, or too large to repeat. */
 const oddSets: Fault = ({ blocks, brief: { usable, level } }) =>
-  sumOf(blocks, ({ format, rounds, repScheme, items }) => {
+  sumOf(blocks, ({ format, rounds, repScheme, rotate, items }) => {
     if (repScheme || format === 'tabata') return 0;
     const isDoneOnce = format === 'forTime' && rounds === 1;
     const oddness = sumOf(items, (item) => {
       const [min, max] = usable.get(item.movementId)?.set ?? [0, Infinity];
-      const fillsItsMinute = format === 'emom' && itemSec(item, level) >= emomWorkSec[level] * 0.7;
+      const fillsItsMinute = rotate && itemSec(item, level) >= emomWorkSec[level] * 0.7;
       const smallness = fillsItsMinute ? 1 : min / item.amount;
       return beyond(Math.max(smallness, isDoneOnce ? 1 : item.amount / max), 0, 1);
     });
@@ -54,7 +60,7 @@ const kitLeftIdle: Fault = ({ shareOf, brief: { mode, pool } }) => {
 };
 
 const standBys: Fault = ({ ids, brief: { pool, picks, level } }) =>
-  (level === 'novice' ? 0.1 : 0.3) *
+  (level === 'novice' ? 0.1 : 0.5) *
   countWhere(
     pool,
     ({ move, isStandBy }) => isStandBy && ids.includes(move.id) && !picks.includes(move),
@@ -86,6 +92,13 @@ const workOf = (blocks: readonly Block[]) =>
     .map(({ format, items }) => format + items.map((item) => item.movementId + item.amount).sort())
     .join();
 
+/** Blocks that differ only by a few reps read as a slip of the pen. */
+const nearTwins: Fault = ({ blocks }) => {
+  if (blocks.length === 1) return 0;
+  const castOf = (block: Block) => block.format + movementIdsOf([block]).sort();
+  return unique(blocks.map((block) => workOf([block]))).length - unique(blocks.map(castOf)).length;
+};
+
 const tooLikePrevious: Fault = ({ blocks, ids, brief: { request, previousIds, picks, mode } }) => {
   if (!request.previous) return 0;
   if (workOf(blocks) === workOf(request.previous.blocks)) return 10;
@@ -102,19 +115,17 @@ const runningBalance: Fault = ({ shareOf }) => {
 
 const brokenRace: Fault = ({ blocks }) => (blocks.length > 1 ? 0.4 : 0);
 
-const mixedRunning: Fault = ({ ids, blocks }) =>
-  ids.includes(raceRun.id) &&
-  blocks.some(({ items }) => items.some((item) => item.standInFor === raceRun.id))
-    ? 0.5
-    : 0;
+const mixedRunning: Fault = (draft) => (mixesRunning(draft) ? 0.5 : 0);
 
 const everyMode = [offBudget, tooMuchFiller, tooLikePrevious];
 const raceFaults = [...everyMode, runningBalance, brokenRace, mixedRunning];
 const workoutFaults = [
   ...everyMode,
+  endsEarly,
   lopsidedRound,
   idleMinutes,
   oddSets,
+  nearTwins,
   kitLeftIdle,
   standBys,
   cyclicBalance,

@@ -1,7 +1,7 @@
 import type { Block, WorkoutPlan } from '@workout-timer/catalog';
 import { briefOf, movementIdsOf, type Brief, type PlanRequest } from './brief';
 import { mayJoin, suits } from './cast';
-import { deckOf, type Deck } from './deck';
+import { deckOf, type Deck, type Wish } from './deck';
 import { diceFrom } from './dice';
 import { estimateSec, sumOf } from './estimate';
 import { allDefined } from './lists';
@@ -22,8 +22,8 @@ type SwapRequest = Pick<PlanRequest, 'profile' | 'history' | 'seed'> &
 /** Attempts that change nothing but the one line. */
 const MINIMAL_ATTEMPTS = 6;
 
-function kindOf({ format, rounds, repScheme, intervalSec = 60 }: Block): BlockKind {
-  if (format === 'emom' && intervalSec > 60) return 'spaced';
+function kindOf({ format, rounds, repScheme, rotate, intervalSec = 60 }: Block): BlockKind {
+  if (format === 'emom' && intervalSec > 60) return rotate ? 'spaced' : 'repeats';
   if (format !== 'forTime') return format;
   if (repScheme) return 'ladder';
   return rounds === 1 ? 'chipper' : 'rounds';
@@ -75,7 +75,10 @@ function likeMove(
   const isRelated = (move: Move) => samePattern(move) || worksAny(move, old.bodyParts);
 
   const isClosest = (move: Move) => samePattern(move) && keepsTarget(move);
-  return deck.draw(loose ? [isRelated] : [isClosest, isRelated], isAllowed);
+  if (!loose) return deck.draw([isClosest, isRelated], isAllowed);
+  // Otherwise a favourite that cannot be fitted would use up every attempt.
+  const untried = (wish: Wish) => (move: Move) => wish(move) && !deck.wasDrawn(move);
+  return deck.draw([untried(isClosest), untried(isRelated), isRelated], isAllowed);
 }
 
 function workoutWithout(

@@ -62,6 +62,21 @@ describe('a spin', () => {
     expect(shareOf(plans, (plan) => plan.estMin > plan.budgetMin)).toBeLessThan(0.1);
   });
 
+  it('gives an EMOM minute no token run, and hangs from the bar once', () => {
+    const minutes = all.flatMap((plan) => plan.blocks).filter((block) => block.rotate);
+    expect(minutes.length).toBeGreaterThan(50);
+    expect(everyId([{ blocks: minutes }])).not.toContain('run');
+    const onTheBar = (id) => movementOf(id).equipment.includes('pull-up-bar');
+    expect(Math.max(...all.map((plan) => idsOf(plan).filter(onTheBar).length))).toBe(1);
+  });
+
+  it('seldom has a novice leap across a hotel room, and starts them on knee push-ups', () => {
+    const plans = plansFor(300, { profile: athlete('novice') });
+    const shareWith = (name) => shareOf(plans, (plan) => idsOf(plan).some((id) => name.test(id)));
+    expect(shareWith(/broad-jump/)).toBeLessThan(0.15);
+    expect(shareWith(/^knee-push-up/)).toBeGreaterThan(1.5 * shareWith(/^push-up/));
+  });
+
   it('is not mostly shadow boxing in a hotel room', () => {
     const boxing = (plan) => workShare(plan, 'novice', (i) => i.movementId === 'shadow-boxing');
     expect(shareOf(spins(athlete('novice')), (plan) => boxing(plan) > 0.5)).toBeLessThan(0.03);
@@ -78,6 +93,16 @@ describe('Body Part', () => {
     }
   });
 
+  it('can fill a leg day with three kinds of squat', () => {
+    const request = {
+      mode: 'bodyPart',
+      bodyParts: ['legs'],
+      profile: athlete('advanced', fullGym),
+    };
+    const squats = (plan) => idsOf(plan).filter((id) => movementOf(id).pattern === 'squat').length;
+    expect(Math.max(...plansFor(50, request).map(squats))).toBe(3);
+  });
+
   it('says so when the part cannot take an hour of work', () => {
     const request = { mode: 'bodyPart', bodyParts: ['chest'], profile: athlete('novice') };
     expect(planFor({ ...request, budgetMin: 60 }).notes[0]).toMatch(/other work fills the time/);
@@ -92,6 +117,23 @@ describe('Movement', () => {
     for (const plan of plansFor(30, { mode: 'movement', movementIds, profile })) {
       expect(idsOf(plan).sort()).toEqual([...movementIds].sort());
     }
+  });
+
+  it('seldom writes the same block twice with a few reps changed', () => {
+    const movementIds = ['row', 'burpee', 'farmers-carry'];
+    const plans = [30, 36, 45].flatMap((budgetMin) =>
+      plansFor(40, {
+        mode: 'movement',
+        movementIds,
+        budgetMin,
+        profile: athlete('advanced', fullGym),
+      }),
+    );
+    const kinds = (plan, lineOf) =>
+      new Set(plan.blocks.map(({ format, items }) => format + items.map(lineOf).sort())).size;
+    const hasTwins = (plan) =>
+      kinds(plan, (i) => i.movementId) < kinds(plan, (i) => i.movementId + i.amount);
+    expect(shareOf(plans, hasTwins)).toBeLessThan(0.03);
   });
 
   it('spaces out five picks that cannot, and says why', () => {
@@ -114,6 +156,26 @@ describe('Hyrox', () => {
       expect(plan.blocks).toHaveLength(1);
       expect(runs).toEqual(Array(8).fill(runs[0]));
     }
+  });
+
+  it('leaves no station out of an hour', () => {
+    for (const plan of races(fullGym, 60)) expect(itemsOf(plan)).toHaveLength(16);
+  });
+
+  it('keeps the legs of a long race equal in a hotel room', () => {
+    for (const plan of [...races([], 30), ...races([], 45)]) {
+      const legs = itemsOf(plan).filter((item) => item.standInFor === 'run');
+      expect(legs).toEqual(Array(legs.length).fill(legs[0]));
+    }
+  });
+
+  it('says why a novice with a treadmill does not run every leg of an hour', () => {
+    const plan = planFor({
+      mode: 'hyrox',
+      budgetMin: 60,
+      profile: athlete('novice', ['treadmill']),
+    });
+    expect(plan.notes.join()).toMatch(/More running would be too much/);
   });
 
   it('lunges in place of a missing sled', () => {

@@ -22,6 +22,7 @@ describe('a sample of varied requests', () => {
     ['no movement is over 60% of a round', 0.97],
     ['rounds and AMRAPs keep to the set ranges', 0.95],
     ['over 30 minutes has two to four blocks', 0.95],
+    ['over 30 minutes is 30 to 55% cyclic', 0.9],
     ['Hyrox is 40 to 60% running', 0.85],
     ['Body Part is mostly the chosen parts', 0.8],
   ])('mostly keeps the preference that %s', (name, share) => {

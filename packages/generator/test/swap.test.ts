@@ -45,6 +45,20 @@ it('usually changes one line, to a movement of the same pattern', () => {
   expect(tidy.length).toBeGreaterThan(150);
 });
 
+it('always replaces a machine in a full gym, whatever was done lately', () => {
+  const plans = plansFor(1000, { profile, budgetMin: 20 });
+  const log = plans.map((plan) => ({ planSnapshot: plan, completedAt: plan.createdAt }));
+  const results = plans.flatMap((plan, seed) =>
+    idsOf(plan)
+      .filter((id) => ['row', 'ski-erg'].includes(id))
+      .map((movementId) =>
+        swapMovement({ plan, movementId, profile, seed, history: log.slice(seed, seed + 8) }),
+      ),
+  );
+  expect(results.length).toBeGreaterThan(200);
+  expect(results.filter(({ ok }) => !ok)).toEqual([]);
+});
+
 it('hands a swapped pick its place among the picks', () => {
   const plan = planFor({ mode: 'movement', movementIds: ['wall-ball', 'run', 'burpee'], profile });
   const swapped = swapMovement({ plan, movementId: 'wall-ball', profile, seed: 1 }).plan;

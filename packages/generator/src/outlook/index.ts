@@ -2,6 +2,7 @@ import {
   benchmarkById,
   blockClockSec,
   hasMaxReps,
+  scoreKindOf,
   TABATA,
   type Block,
   type Level,
@@ -36,15 +37,20 @@ export type PlanOutlook = {
   estimateSec: number;
   /** The likely finish. A plan that the clock ends has none. */
   range?: { lowSec: number; highSec: number };
-  /** A benchmark's likely result: its seconds, rounds or reps. */
-  score?: { measure: Reference['measure']; value: number };
+  /** A benchmark's likely result: its seconds, rounds, intervals or reps. */
+  score?: { measure: Reference['measure'] | 'intervals'; value: number };
   /** Whether the score, the range and the blocks follow the athlete's own results. */
   ownPace: boolean;
   /** One for each block of the plan. */
   blocks: BlockOutlook[];
 };
 
-type Athlete = { level: Level; loadStandard?: LoadStandard; history?: readonly LogEntry[] };
+type Athlete = {
+  level: Level;
+  loadStandard?: LoadStandard;
+  /** If long, in date order, from either end. */
+  history?: readonly LogEntry[];
+};
 
 /** One athlete repeating one workout varies by about this much. */
 const SPREAD = 0.14;
@@ -102,12 +108,18 @@ export function planOutlook(plan: WorkoutPlan, athlete: Athlete): PlanOutlook {
   );
 
   const measure = benchmarkById(plan.benchmarkId ?? '')?.reference.measure;
-  const countIn = (counted: Reference['measure']) =>
-    predictorOf(fittedModel, level, loadStandard).score(plan.blocks, counted) / pace;
+
+  function scoreIn(counted: Reference['measure']): PlanOutlook['score'] {
+    if (counted === 'sec') return { measure: counted, value: likelySec };
+    const value = predictorOf(fittedModel, level, loadStandard).score(plan.blocks, counted) / pace;
+    if (scoreKindOf(plan) !== 'intervals') return { measure: counted, value };
+    const intervals = sumOf(plan.blocks, ({ rounds = 1 }) => rounds);
+    return { measure: 'intervals', value: Math.min(value, intervals) };
+  }
 
   return {
     estimateSec: shownSec,
-    ...(measure && { score: { measure, value: measure === 'sec' ? likelySec : countIn(measure) } }),
+    ...(measure && { score: scoreIn(measure) }),
     ...(raced.length > 0 && { range }),
     ownPace: ownPace !== undefined,
     blocks: plan.blocks.map(outlookOf),

@@ -62,11 +62,13 @@ export function ownPaceOf(
   level: Level,
   loadStandard: LoadStandard,
 ): number | undefined {
-  const paces = newestResults(history)
-    .map((entry) => paceOf(entry, level, loadStandard))
-    .filter((pace) => pace >= BELIEVABLE.min && pace <= BELIEVABLE.max)
-    .slice(0, RESULTS.most)
-    .sort((a, b) => a - b);
+  const paces: number[] = [];
+  for (const entry of newestResults(history)) {
+    const pace = paceOf(entry, level, loadStandard);
+    if (pace >= BELIEVABLE.min && pace <= BELIEVABLE.max) paces.push(pace);
+    if (paces.length === RESULTS.most) break;
+  }
+  paces.sort((a, b) => a - b);
   const count = paces.length;
   if (count < RESULTS.fewest) return undefined;
 

@@ -8,6 +8,9 @@ const MAX_PER_BODY_PART = 2;
 /** Lifts share one load, so a heavy lift beside a much lighter one would be pointless. */
 const MAX_LOAD_RATIO = 1.45;
 
+/** Where a pattern may repeat it has two movements, but core and leg days have more to draw on. */
+export const mostOfAPattern: Partial<Record<Move['pattern'], number>> = { core: 3, squat: 3 };
+
 const atMostOne =
   (is: (move: Move) => boolean): Rule =>
   (move, others) =>
@@ -27,6 +30,8 @@ const companyRules: readonly Rule[] = [
   atMostOne((move) => move.highSkill),
   atMostOne((move) => move.pattern === 'hinge' && move.implement !== undefined),
   atMostOne((move) => move.unit === 'seconds' && !isCyclic(move)),
+  // Two movements on the bar tear hands before they tire anything else.
+  atMostOne((move) => move.equipment.includes('pull-up-bar')),
   (move, others) => others.every((other) => sharesLoadWell(move, other)),
   // At most two lifts, and with the same implement: the bar or the dumbbells.
   (move, others) => {

@@ -7,15 +7,17 @@ type Ids = readonly MovementId[];
 export const appeal: readonly { weight: readonly [novice: number, intermediate: number, advanced: number]; ids: Ids }[] = [
   // What every gym programs every week.
   { weight: [3, 3, 3], ids: ['run', 'row', 'burpee', 'wall-ball'] },
-  { weight: [2, 2, 2], ids: ['air-squat', 'push-up', 'sit-up', 'walking-lunge', 'air-bike', 'double-under', 'deadlift', 'thruster', 'dumbbell-snatch'] },
+  { weight: [2, 2, 2], ids: ['air-squat', 'sit-up', 'walking-lunge', 'air-bike', 'double-under', 'deadlift', 'thruster', 'dumbbell-snatch'] },
   { weight: [0, 3, 3], ids: ['pull-up'] },
-  { weight: [0.5, 2, 2], ids: ['box-jump', 'kettlebell-swing', 'power-clean'] },
+  { weight: [0.5, 2, 2], ids: ['push-up', 'box-jump', 'kettlebell-swing', 'power-clean'] },
   // A novice learns these with a coach before doing them against the clock.
   { weight: [0, 2, 2], ids: ['toes-to-bar'] },
   { weight: [0, 0.7, 1], ids: ['clean', 'clean-and-jerk', 'power-snatch', 'overhead-squat', 'push-jerk', 'devil-press', 'burpee-box-jump-over', 'v-up', 'pike-push-up'] },
   { weight: [0, 0.4, 0.4], ids: ['knees-to-elbows', 'dumbbell-split-clean', 'stiff-leg-deadlift'] },
   { weight: [0, 0.3, 1], ids: ['snatch', 'chest-to-bar-pull-up', 'ring-dip', 'ghd-sit-up'] },
   { weight: [0, 0, 0.5], ids: ['pistol', 'l-pull-up', 'handstand-walk'] },
+  // Hard landings that need a long floor.
+  { weight: [0.1, 0.5, 0.7], ids: ['broad-jump', 'burpee-broad-jump'] },
   // Too easy to be worth a stronger athlete's time.
   { weight: [2, 0, 0], ids: ['knee-push-up'] },
   { weight: [1, 0.5, 0.2], ids: ['glute-bridge', 'superman', 'wall-sit', 'side-plank'] },
@@ -99,6 +101,9 @@ export const tabataMovements: Ids = [
   'sit-up', 'v-up', 'hanging-knee-raise', 'mountain-climber', 'plank', 'hollow-hold', 'wall-sit',
   'air-bike', 'single-under', 'jumping-jack', 'high-knees',
 ];
+
+/** An EMOM minute would hold only a token set: 100 m of running, or three jumps. */
+export const tooLongForAMinute: Ids = ['run', 'backward-run', 'burpee-broad-jump'];
 
 const boxHeight: ByLevel<Pick<Item, 'height'>> = {
   novice: { height: { men: 20, women: 16, unit: 'in' } },

@@ -66,6 +66,9 @@ export const roundCounts = [
 /** Seconds of work in one minute of an EMOM. */
 export const emomWorkSec: ByLevel<number> = { novice: 35, intermediate: 40, advanced: 45 };
 
+/** How often a round of repeats may start. It holds the same share of work as an EMOM minute. */
+export const repeatEverySec = [120, 150, 180, 240, 300];
+
 export const TABATA_REST_SEC = 60;
 /** The rests that a coach calls between blocks. */
 export const restsSec = [120, 180, 240, 300, 360];

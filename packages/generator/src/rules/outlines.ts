@@ -1,7 +1,11 @@
 import type { Range } from './volume';
 
-/** `spaced` is an EMOM with longer intervals, for picks whose caps cannot fill the time. */
-export type BlockKind = 'rounds' | 'ladder' | 'chipper' | 'amrap' | 'emom' | 'tabata' | 'spaced';
+/**
+ * `repeats` is a whole round every few minutes: "Every 3:00 for 18 min". `spaced` is one movement
+ * every few minutes, for picks whose caps cannot fill the time.
+ */
+export type BlockKind =
+  'rounds' | 'ladder' | 'chipper' | 'amrap' | 'emom' | 'tabata' | 'repeats' | 'spaced';
 
 export type Outline = {
   minutes: Range;
@@ -56,7 +60,7 @@ export const outlines: readonly Outline[] = [
   { minutes: [21, 42], weight: 1, blocks: ['emom', 'amrap'], movements: [5, 5] },
   { minutes: [21, 42], weight: 1, blocks: ['emom', 'rounds'], movements: [5, 5] },
 
-  { minutes: [31, 60], weight: 0.5, blocks: ['emom'], movements: [5, 5], copies: 2 },
+  { minutes: [31, 46], weight: 0.5, blocks: ['emom'], movements: [5, 5], copies: 2 },
   { minutes: [31, 50], weight: 1, blocks: ['amrap'], movements: [4, 5], copies: 3 },
   { minutes: [31, 60], weight: 1, blocks: ['chipper'], movements: [5, 5], copies: 4 },
   { minutes: [36, 60], weight: 1, blocks: ['amrap', 'amrap', 'amrap'], movements: [5, 5] },
@@ -64,8 +68,16 @@ export const outlines: readonly Outline[] = [
   { minutes: [36, 60], weight: 1.5, blocks: ['emom', 'amrap', 'rounds'], movements: [5, 5] },
   { minutes: [43, 60], weight: 1, blocks: ['emom', 'amrap', 'emom'], movements: [5, 5] },
   { minutes: [45, 60], weight: 1, blocks: ['amrap'], movements: [5, 5], copies: 4 },
-  { minutes: [45, 60], weight: 0.5, blocks: ['emom'], movements: [5, 5], copies: 3 },
+  { minutes: [49, 58], weight: 0.5, blocks: ['emom'], movements: [5, 5], copies: 3 },
   { minutes: [50, 60], weight: 1, blocks: ['emom', 'amrap', 'emom', 'rounds'], movements: [5, 5] },
+
+  // Repeats have rest built in, so full sets last an hour within a novice's caps.
+  { minutes: [31, 48], weight: 0.7, blocks: ['repeats', 'repeats'], movements: [5, 5] },
+  { minutes: [31, 48], weight: 0.7, blocks: ['repeats', 'amrap'], movements: [5, 5] },
+  { minutes: [31, 58], weight: 0.5, blocks: ['repeats'], movements: [3, 4], copies: 3 },
+  { minutes: [40, 60], weight: 1.5, blocks: ['repeats', 'repeats', 'repeats'], movements: [5, 5] },
+  { minutes: [40, 60], weight: 0.7, blocks: ['repeats', 'amrap', 'repeats'], movements: [5, 5] },
+  { minutes: [50, 60], weight: 0.7, blocks: ['repeats', 'repeats', 'repeats', 'repeats'], movements: [5, 5] },
 ];
 
 /** Fits any picks into any budget. */
@@ -84,5 +96,6 @@ export const workPerSec: Record<BlockKind, number> = {
   amrap: 1.3,
   emom: 0.45,
   tabata: 0.4,
+  repeats: 0.62,
   spaced: 0.3,
 };

@@ -17,7 +17,7 @@ export const raceRun: RaceStage = {
 /** In race order. */
 // prettier-ignore
 export const raceStations: readonly RaceStage[] = [
-  { id: 'ski-erg', dose: 1000, standIns: ['ball-slam', 'russian-kettlebell-swing', 'row', 'single-under', 'jumping-jack'] },
+  { id: 'ski-erg', dose: 1000, standIns: ['ball-slam', 'russian-kettlebell-swing', 'row', 'double-under', 'single-under', 'jumping-jack'] },
   { id: 'sled-push', dose: 50, standIns: ['walking-lunge'] },
   { id: 'sled-pull', dose: 50, standIns: ['ring-row', 'dumbbell-row', 'band-row', 'bear-crawl'] },
   { id: 'burpee-broad-jump', dose: 80, standIns: ['burpee'] },
@@ -30,6 +30,8 @@ export const raceStations: readonly RaceStage[] = [
 /** The minutes that one run and one station take in training. */
 export const pairMinutes = { min: 3, max: 5.5 };
 export const RUNNING_SHARE = 0.5;
+/** Where runs take turns with a stand-in, a run is this many times as long, up to its cap. */
+export const REAL_RUN_WEIGHT = 3;
 
 /** The Open division throws a lighter ball than a gym's usual one: that of a novice. */
 export const raceLoadLevel = (movementId: string, level: Level): Level =>

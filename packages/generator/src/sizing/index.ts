@@ -8,7 +8,7 @@ import { workPerSec, type BlockKind } from '../rules/outlines';
 import type { Attempt } from '../search';
 import { sizeEmom, sizeSpaced, sizeTabatas } from './intervals';
 import type { Part, Sizer, Station } from './part';
-import { sizeAmrap, sizeChipper, sizeLadder, sizeRounds } from './rounds';
+import { sizeAmrap, sizeChipper, sizeLadder, sizeRepeats, sizeRounds } from './rounds';
 
 const sizers: Record<BlockKind, Sizer> = {
   rounds: sizeRounds,
@@ -17,6 +17,7 @@ const sizers: Record<BlockKind, Sizer> = {
   amrap: sizeAmrap,
   emom: sizeEmom,
   tabata: sizeTabatas,
+  repeats: sizeRepeats,
   spaced: sizeSpaced,
 };
 
@@ -26,10 +27,15 @@ const EMPHASIS = { chosen: 1.3, other: 0.6 };
 const CYCLIC_TO_OTHER = 0.75;
 
 /** The middle of a movement's set range, varied so that no two plans come out alike. */
-function aimOf(move: Move, { brief, dice }: Attempt): number {
-  const usual = Math.sqrt(move.set[0] * move.set[1]) * dice.between(0.7, 1.4);
-  if (brief.mode !== 'bodyPart') return usual;
-  return usual * (brief.onTarget.has(move) ? EMPHASIS.chosen : EMPHASIS.other);
+const aimOf = (move: Move, { dice }: Attempt): number =>
+  Math.sqrt(move.set[0] * move.set[1]) * dice.between(0.7, 1.4);
+
+function withEmphasis(stations: readonly Station[], { brief }: Attempt): readonly Station[] {
+  if (brief.mode !== 'bodyPart') return stations;
+  return stations.map((station) => ({
+    ...station,
+    aim: station.aim * (brief.onTarget.has(station.move) ? EMPHASIS.chosen : EMPHASIS.other),
+  }));
 }
 
 function withCyclicShare(stations: readonly Station[]): readonly Station[] {
@@ -61,7 +67,7 @@ function stationsOf(
     aim: aimOf(move, attempt),
     keptAmount: keptItems.find((item) => item.movementId === move.id)?.amount,
   }));
-  return isLong(attempt.brief) ? withCyclicShare(stations) : stations;
+  return withEmphasis(isLong(attempt.brief) ? withCyclicShare(stations) : stations, attempt);
 }
 
 export const withRestAfter = (blocks: readonly Block[], restAfterSec: number): Block[] =>

@@ -4,7 +4,14 @@ import { estimateSec, sumOf } from '../estimate';
 import { sortedBy } from '../lists';
 import { itemOf, type Move } from '../move';
 import { FILLER } from '../rules/menu';
-import { ladders, MAX_FILLER_SHARE, MAX_MOVEMENT_SHARE, roundCounts } from '../rules/numbers';
+import {
+  emomWorkSec,
+  ladders,
+  MAX_FILLER_SHARE,
+  MAX_MOVEMENT_SHARE,
+  repeatEverySec,
+  roundCounts,
+} from '../rules/numbers';
 import { AMRAP_MARGIN, type Range } from '../rules/volume';
 import type { Attempt } from '../search';
 import { fill } from './fill';
@@ -21,6 +28,10 @@ const AMRAP_ROUNDS = { min: 3, max: 10 };
 const AMRAP_SLACK = 0.97;
 /** A ladder's top rung, as a multiple of the largest ordinary set. */
 const LADDER_STRETCH = 1.8;
+
+const FEWEST_REPEATS = 3;
+/** A round of repeats aims this far up its limit, since amounts may round upward. */
+const REPEAT_FULLNESS = 0.93;
 
 const setRange = (move: Move): Range => move.set;
 
@@ -122,6 +133,45 @@ export const sizeAmrap: Sizer = (part, stations, attempt) => {
     const block: Block = { format: 'amrap', durationSec, restAfterSec: 0, items };
     const actualSec = roundSec(block, level);
     if (actualSec <= durationSec / 2 && (kept || actualSec >= sec * AMRAP_SLACK)) return [block];
+  }
+  return undefined;
+};
+
+export const sizeRepeats: Sizer = (part, stations, attempt) => {
+  const { level } = attempt.brief;
+  const keptSec = part.kept?.[0]?.intervalSec;
+  const clocks = (keptSec ? [keptSec] : repeatEverySec).map((intervalSec) => ({
+    intervalSec,
+    rounds: Math.max(FEWEST_REPEATS, Math.round(part.sec / intervalSec)),
+    mostSec: (emomWorkSec[level] * intervalSec) / 60,
+  }));
+  // First the clock that ends on time, then the one that usual sets would fill.
+  const liked = sortedBy(
+    clocks,
+    ({ intervalSec, rounds, mostSec }) =>
+      Math.abs(rounds * intervalSec - part.sec) / 120 +
+      Math.abs(Math.log(mostSec / aimSec(stations))),
+  );
+
+  for (const { intervalSec, rounds, mostSec } of liked) {
+    const sec = mostSec * REPEAT_FULLNESS;
+    // Full sets are the point of repeats, so their ranges never give way.
+    const items = roundOf(
+      stations,
+      { rounds, sec, rangeOf: setRange },
+      { ...attempt, loose: false },
+    );
+    if (!items) continue;
+    const durationSec = rounds * intervalSec;
+    const block: Block = {
+      format: 'emom',
+      durationSec,
+      rounds,
+      intervalSec,
+      restAfterSec: 0,
+      items,
+    };
+    if (roundSec(block, level) <= mostSec) return [block];
   }
   return undefined;
 };
