@@ -1,9 +1,20 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { currentStreak, heatmapDays, journalOf, loadTrend, monthStats } from '../src';
+import {
+  activityOf,
+  applyToLog,
+  buildLog,
+  currentStreak,
+  finish,
+  journalOf,
+  loadTrend,
+} from '../src';
 import { entryOf } from './scored-entry';
 
 const on = (localDate, fields = {}) => entryOf('fran', { localDate, ...fields });
 const at = (completedAt) => entryOf('fran', { completedAt });
+const activity = (log, today) => activityOf(finish(buildLog(log)).calendar, today);
+const heatmapDays = (log, today) => activity(log, today).heatmap;
+const monthStats = (log, today) => activity(log, today).month;
 const shaded = (log, today) => heatmapDays(log, today).filter(({ count }) => count > 0);
 
 afterEach(() => vi.unstubAllEnvs());
@@ -44,6 +55,15 @@ describe.each([
   });
 });
 
+test('an entry dated only in UTC leaves the figures when it is deleted after a flight', () => {
+  const entry = at('2027-01-05T20:00:00Z');
+  vi.stubEnv('TZ', 'Pacific/Auckland');
+  const log = finish(buildLog([entry]));
+  vi.stubEnv('TZ', 'Pacific/Honolulu');
+  const { calendar } = applyToLog(log, [{ ...entry, deleted: true }]);
+  expect(activityOf(calendar, '2027-01-06')).toMatchObject({ streak: 0, month: { workouts: 0 } });
+});
+
 test.each(['Pacific/Auckland', 'Pacific/Honolulu'])(
   'days stay where they were trained after a flight over the date line, read in %s',
   (zone) => {
@@ -68,6 +88,20 @@ test('the heatmap spans the 84 days that end today', () => {
   expect(heatmap[0]).toEqual({ day: '2026-10-15', count: 1 });
   expect(heatmap[83]).toEqual({ day: '2027-01-06', count: 1 });
   expect(heatmap.reduce((sum, { count }) => sum + count, 0)).toBe(2);
+});
+
+test('the statistics read no entry from before the days that they count', () => {
+  const old = on('2026-10-14');
+  const { calendar } = finish(buildLog([old, on('2027-01-06')]));
+  const spy = vi.spyOn(old, 'localDate', 'get');
+  expect(activityOf(calendar, '2027-01-06')).toMatchObject({ streak: 1, month: { workouts: 1 } });
+  expect(spy).not.toHaveBeenCalled();
+});
+
+test('a month ends with its last day', () => {
+  const log = [on('2027-01-31'), on('2027-02-28'), on('2027-03-01')];
+  expect(monthStats(log, '2027-01-01').workouts).toBe(1);
+  expect(monthStats(log, '2027-02-01').workouts).toBe(1);
 });
 
 test('month totals count live entries of this month only', () => {

@@ -7,8 +7,8 @@ import {
 } from '@workout-timer/catalog';
 import Papa from 'papaparse';
 import { localDayOf } from '../stats/days';
-import { oldestFirst } from '../stats/personal-records';
-import { finish, inSlices, type Job, type Write } from './slices';
+import { sortLive } from '../stats/order';
+import { finish, inSlices, PIECE_LENGTH, stretch, type Job, type Write } from '../slices';
 
 type CsvOptions = { weightUnit: WeightUnit };
 
@@ -47,9 +47,10 @@ const rowOf = (entry: LogEntry, options: CsvOptions) => [
 /** A row per live entry, oldest first. Without the byte order mark, Excel garbles accents. */
 export function* writeCsv(entries: readonly LogEntry[], options: CsvOptions, write: Write): Job {
   write(Papa.BYTE_ORDER_MARK + linesOf([csvColumns]));
-  yield* inSlices(oldestFirst(entries.filter((entry) => !entry.deleted)), (slice) =>
-    write(linesOf(slice.map((entry) => rowOf(entry, options)))),
-  );
+  const live = yield* stretch(0, 0.05, sortLive(entries));
+  const writeRows = (slice: LogEntry[]) =>
+    write(linesOf(slice.map((entry) => rowOf(entry, options))));
+  yield* stretch(0.05, 1, inSlices(live, writeRows, PIECE_LENGTH));
 }
 
 export function toCsv(

@@ -3,6 +3,5 @@ export { toCsv, writeCsv } from './csv';
 export type { AthleteData } from './format';
 export * from './plan-import';
 export { checkBackupSize } from './read-backup';
-export { finish, type Job, type Write } from './slices';
 export * from './unreadable';
 export * from './write-backup';

@@ -1,8 +1,8 @@
-import { mergeProfile } from '../merge/merge-profile';
+import { changedParts, mergeProfile, profileParts, type ProfilePart } from '../merge/merge-profile';
 import { mergeRecord, type Stamped } from '../merge/merge-record';
 import type { AthleteData } from './format';
 import { readBackup } from './read-backup';
-import { inSlices, stretch, type Job } from './slices';
+import { inSlices, stretch, type Job } from '../slices';
 
 /** What the athlete will see happen to a list. */
 export type Tally = { added: number; updated: number; removed: number };
@@ -13,8 +13,8 @@ export type ImportPlan = {
   changes: AthleteData;
   entries: Tally;
   savedPlans: Tally;
-  /** Whether the kit, level and settings will be the backup's, or only the plan on Today. */
-  profile: 'replaced' | 'todayOnly' | 'kept';
+  /** The parts of the profile that will become the backup's. */
+  profile: readonly ProfilePart[];
   unreadableCount: number;
 };
 
@@ -40,11 +40,10 @@ function* changesTo<T extends Stamped>(held: readonly T[], incoming: readonly T[
   return { records: [...winners.values()], tally };
 }
 
-function profileOutcome({ profile: held }: AthleteData, { profile }: AthleteData) {
-  const merged = profile && mergeProfile(held, profile);
-  if (!merged || merged === held) return 'kept';
-  // Every part is taken whole, so the kit is the very list that its owner held.
-  return merged.equipment === held?.equipment ? 'todayOnly' : 'replaced';
+function partsToTake({ profile: held }: AthleteData, { profile }: AthleteData) {
+  if (!profile) return [];
+  if (!held) return profileParts.filter((part) => part !== 'today' || profile.todayPlan);
+  return changedParts(held, mergeProfile(held, profile));
 }
 
 /** A run comes over unless this device has one of its own, or the run has been scored since. */
@@ -54,16 +53,19 @@ function runToRestore(held: AthleteData, { unfinishedRun, log }: AthleteData) {
   return held.log.some(isItsEntry) || log.some(isItsEntry) ? null : unfinishedRun;
 }
 
-/** Reads a JSON export and works out what merging it would change. Throws a BackupError. */
-export function* planImport(fileText: string, held: AthleteData): Job<ImportPlan> {
-  const backup = yield* stretch(0, 0.8, readBackup(fileText));
+/**
+ * Reads a JSON export, given as its text in pieces, and works out what merging it would change.
+ * Throws a BackupError.
+ */
+export function* planImport(pieces: readonly string[], held: AthleteData): Job<ImportPlan> {
+  const backup = yield* stretch(0, 0.8, readBackup(pieces));
   const plans = yield* stretch(0.8, 0.82, changesTo(held.savedPlans, backup.savedPlans));
   const log = yield* stretch(0.82, 1, changesTo(held.log, backup.log));
-  const profile = profileOutcome(held, backup);
+  const profile = partsToTake(held, backup);
   return {
     exportedAt: backup.exportedAt,
     changes: {
-      profile: profile === 'kept' ? null : backup.profile,
+      profile: profile.length > 0 ? backup.profile : null,
       savedPlans: plans.records,
       log: log.records,
       unfinishedRun: runToRestore(held, backup),

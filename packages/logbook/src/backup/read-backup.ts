@@ -10,7 +10,7 @@ import { BackupError, MAX_BACKUP_MB } from './backup-error';
 import { csvColumns } from './csv';
 import { backupHeader, type AthleteData } from './format';
 import { parseInSlices } from './parse-in-slices';
-import { inSlices, stretch, type Job } from './slices';
+import { inSlices, stretch, type Job } from '../slices';
 
 export type Backup = AthleteData & {
   exportedAt: string;
@@ -40,18 +40,26 @@ export function checkBackupSize(bytes: number): void {
   if (bytes > MAX_BACKUP_MB * 1_000_000) throw new BackupError('oversized');
 }
 
+const namesOurFormat = (pieces: readonly string[]) =>
+  pieces.some((piece, index) => {
+    const overlap = pieces[index + 1]?.slice(0, backupHeader.format.length) ?? '';
+    return (piece + overlap).includes(backupHeader.format);
+  });
+
 /** What the first characters give away. */
-function checkOpening(text: string): void {
-  const opening = text.slice(0, 100);
-  if (text === '') throw new BackupError('empty');
+function checkOpening(pieces: readonly string[]): void {
+  const opening = pieces
+    .find((piece) => piece.trim())
+    ?.trim()
+    .slice(0, 100);
+  if (!opening) throw new BackupError('empty');
   if (opening.includes('\0')) throw new BackupError('encoding');
   if (!/^[{[]/.test(opening)) {
     const isCsv = csvColumns.every((column) => opening.includes(column));
     throw new BackupError(isCsv ? 'csv' : 'foreign');
   }
-  if (text.length > LONGEST_UNMARKED && !text.includes(backupHeader.format)) {
-    throw new BackupError('foreign');
-  }
+  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
+  if (length > LONGEST_UNMARKED && !namesOurFormat(pieces)) throw new BackupError('foreign');
 }
 
 function checkOutline(file: unknown) {
@@ -69,11 +77,9 @@ function checkOutline(file: unknown) {
  * Reads a JSON export, or throws a BackupError. One bad record does not cost the athlete the rest:
  * it is left out and counted. The entitlement is never read, and the journal follows from the log.
  */
-export function* readBackup(fileText: string): Job<Backup> {
-  // A byte order mark counts as white space.
-  const text = fileText.trim();
-  checkOpening(text);
-  const file = checkOutline(yield* stretch(0, 0.4, parseInSlices(text)));
+export function* readBackup(pieces: readonly string[]): Job<Backup> {
+  checkOpening(pieces);
+  const file = checkOutline(yield* stretch(0, 0.4, parseInSlices(pieces)));
   let unreadableCount = file.unreadable.length;
 
   function* readable<T>(schema: v.GenericSchema<unknown, T>, records: unknown[]): Job<T[]> {

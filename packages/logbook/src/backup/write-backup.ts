@@ -7,7 +7,7 @@ import {
 } from '@workout-timer/catalog';
 import { journalOf } from '../stats/journal';
 import { backupHeader, type AthleteData } from './format';
-import { inSlices, stretch, type Job, type Write } from './slices';
+import { inSlices, PIECE_LENGTH, stretch, type Job, type Write } from '../slices';
 import type { Unreadable } from './unreadable';
 
 export type BackupContent = AthleteData & {
@@ -18,7 +18,7 @@ export type BackupContent = AthleteData & {
 
 /** Collects what the records refer to, so that the file can be read without the app. */
 function createReferences() {
-  const movementIds = new Set<string | undefined>();
+  const movementIds = new Set<string>();
   const benchmarkIds = new Set<string | undefined>();
 
   function addPlan(plan: WorkoutPlan | undefined) {
@@ -26,7 +26,10 @@ function createReferences() {
     benchmarkIds.add(plan.benchmarkId);
     plan.pickedMovementIds?.forEach((id) => movementIds.add(id));
     for (const block of plan.blocks) {
-      for (const item of block.items) movementIds.add(item.movementId).add(item.standInFor);
+      for (const { movementId, standInFor } of block.items) {
+        movementIds.add(movementId);
+        if (standInFor) movementIds.add(standInFor);
+      }
     }
   }
 
@@ -55,13 +58,14 @@ export function* writeBackup(content: BackupContent, write: Write): Job {
 
   function* writeList<T>(name: string, list: readonly T[], rowsOf: (slice: T[]) => object[]): Job {
     let separator = '';
-    write(`,"${name}":[`);
-    yield* inSlices(list, (slice) => {
+    function writeRows(slice: T[]) {
       const rows = rowsOf(slice);
       if (rows.length === 0) return;
       write(separator + members(rows));
       separator = ',';
-    });
+    }
+    write(`,"${name}":[`);
+    yield* inSlices(list, writeRows, PIECE_LENGTH);
     write(']');
   }
 

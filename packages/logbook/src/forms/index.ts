@@ -1,3 +1,3 @@
 export * from './loaded-movements';
 export * from './score-form';
-export { parseDay } from './typed-text';
+export { parseCount, parseDay, parseTime } from './typed-text';

@@ -1,3 +1,3 @@
 export * from './apply-to-log';
-export * from './merge-profile';
+export { editProfile, mergeProfile, type ProfileChanges, type ProfilePart } from './merge-profile';
 export { compareContent, mergeRecord, nextStamp, type Stamped } from './merge-record';

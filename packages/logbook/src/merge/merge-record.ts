@@ -22,14 +22,19 @@ export function compareContent(a: object, b: object): number {
   return Number(first > second) - Number(first < second);
 }
 
+/** An older release passes a record on without the fields that it does not know, stamp unchanged. */
+const fieldCount = (record: object) =>
+  Object.values(record).filter((value) => value !== undefined).length;
+
 /**
- * Which of two versions of a record stands: the later, then a delete, then the greater canonical
- * JSON. Returns `held` itself unless `incoming` changes something.
+ * Which of two versions of a record stands: the later, then a delete, then the fuller, then the
+ * greater canonical JSON. Returns `held` itself unless `incoming` changes something.
  */
 export function mergeRecord<T extends Stamped>(held: T, incoming: T): T {
   const lead =
     compareStamps(incoming.updatedAt, held.updatedAt) ||
     Number(incoming.deleted ?? false) - Number(held.deleted ?? false) ||
+    fieldCount(incoming) - fieldCount(held) ||
     compareContent(incoming, held);
   return lead > 0 ? incoming : held;
 }

@@ -1,58 +1,59 @@
 import type { LogEntry } from '@workout-timer/catalog';
-import { millisecondsInDay } from 'date-fns/constants';
-import { localDayOf, shiftDay } from './days';
+import { dayNumberOf, dayText, localDayOf } from './days';
+import { reindex, type EntryIndex } from './entry-index';
 
 const HEATMAP_DAYS = 84;
 
 export type HeatmapDay = { day: string; count: number };
-export type MonthStats = {
+type MonthStats = {
   workouts: number;
   minutes: number;
   /** Absent in a month without workouts. */
   rxPercent?: number;
 };
 
-function countByDay(entries: readonly LogEntry[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const entry of entries) {
-    if (entry.deleted) continue;
-    const day = localDayOf(entry);
-    counts.set(day, (counts.get(day) ?? 0) + 1);
-  }
-  return counts;
-}
+/** Live entries by the `dayNumberOf` their local day. */
+export type Calendar = EntryIndex<number>;
+
+export const calendarKeys = (entry: LogEntry) => [dayNumberOf(localDayOf(entry))];
+
+const entriesOn = (calendar: Calendar, day: number) => calendar.get(day) ?? [];
 
 /** Consecutive calendar days with a workout. A `today` without one is still open, and breaks nothing. */
-export function currentStreak(entries: readonly LogEntry[], today: string): number {
-  // A bare date parses as UTC, where every day is equally long.
-  const todayMs = Date.parse(today);
-  const daysAgo = (day: string) => (todayMs - Date.parse(day)) / millisecondsInDay;
-  const trained = new Set(
-    entries.filter((entry) => !entry.deleted).map((entry) => daysAgo(localDayOf(entry))),
-  );
-  const latest = trained.has(0) ? 0 : 1;
+function streakOf(calendar: Calendar, today: string): number {
+  const trained = (day: number) => entriesOn(calendar, day).length > 0;
+  const open = dayNumberOf(today);
+  const latest = trained(open) ? open : open - 1;
   let streak = 0;
-  while (trained.has(latest + streak)) streak += 1;
+  while (trained(latest - streak)) streak += 1;
   return streak;
 }
 
-/** The twelve weeks that end with `today`, oldest day first. */
-export function heatmapDays(entries: readonly LogEntry[], today: string): HeatmapDay[] {
-  const firstDay = shiftDay(today, 1 - HEATMAP_DAYS);
-  const counts = countByDay(entries.filter((entry) => localDayOf(entry) >= firstDay));
-  return Array.from({ length: HEATMAP_DAYS }, (_, index) => {
-    const day = shiftDay(firstDay, index);
-    return { day, count: counts.get(day) ?? 0 };
-  });
+/** The streak of entries in any order. */
+export function currentStreak(entries: readonly LogEntry[], today: string): number {
+  const added = entries.filter((entry) => !entry.deleted);
+  return streakOf(reindex(new Map(), calendarKeys, { removed: [], added }), today);
 }
+
+const daysFrom = (first: number, length: number) =>
+  Array.from({ length }, (_, index) => first + index);
+
+/** The twelve weeks that end with `today`, oldest day first. */
+const heatmapOf = (calendar: Calendar, today: string): HeatmapDay[] =>
+  daysFrom(dayNumberOf(today) + 1 - HEATMAP_DAYS, HEATMAP_DAYS).map((day) => ({
+    day: dayText(day),
+    count: entriesOn(calendar, day).length,
+  }));
 
 const secondsSpent = (entry: LogEntry): number =>
   entry.durationSec ?? entry.scoreTimeSec ?? entry.planSnapshot.estMin * 60;
 
 /** Totals for the calendar month that `today` falls in. */
-export function monthStats(entries: readonly LogEntry[], today: string): MonthStats {
+function monthOf(calendar: Calendar, today: string): MonthStats {
   const month = today.slice(0, 'YYYY-MM'.length);
-  const done = entries.filter((entry) => !entry.deleted && localDayOf(entry).startsWith(month));
+  const done = daysFrom(dayNumberOf(`${month}-01`), 31)
+    .filter((day) => dayText(day).startsWith(month))
+    .flatMap((day) => entriesOn(calendar, day));
   if (done.length === 0) return { workouts: 0, minutes: 0 };
   return {
     workouts: done.length,
@@ -60,3 +61,10 @@ export function monthStats(entries: readonly LogEntry[], today: string): MonthSt
     rxPercent: Math.round((100 * done.filter((entry) => entry.rx).length) / done.length),
   };
 }
+
+/** What the Log shows above its list. It reads only the days that it counts. */
+export const activityOf = (calendar: Calendar, today: string) => ({
+  streak: streakOf(calendar, today),
+  month: monthOf(calendar, today),
+  heatmap: heatmapOf(calendar, today),
+});

@@ -1,4 +1,5 @@
-export * from './activity';
-export * from './days';
+export { activityOf, currentStreak, type HeatmapDay } from './activity';
+export { dayOf, localDayOf, shiftDay } from './days';
 export * from './journal';
-export * from './personal-records';
+export { oldestFirst } from './order';
+export { bestResult, markPersonalRecords } from './personal-records';

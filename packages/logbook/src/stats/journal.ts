@@ -4,18 +4,16 @@ import { localDayOf } from './days';
 export type LoadPoint = { day: string; loadKg: number };
 
 /** A row per load, in the order given. A row shares its entry's `updatedAt` and `deleted`. */
-export const journalOf = (entries: readonly LogEntry[]): JournalEntry[] =>
-  entries.flatMap(({ id, loads = [], completedAt, updatedAt, deleted }) =>
-    loads.map(({ movementId, loadKg }) => ({
-      id: `${id}:${movementId}`,
-      movementId,
-      loadKg,
-      logEntryId: id,
-      date: completedAt,
-      updatedAt,
-      deleted,
-    })),
-  );
+export function journalOf(entries: readonly LogEntry[]): JournalEntry[] {
+  const rows: JournalEntry[] = [];
+  for (const { id: logEntryId, loads = [], completedAt: date, updatedAt, deleted } of entries) {
+    for (const { movementId, loadKg } of loads) {
+      const id = `${logEntryId}:${movementId}`;
+      rows.push({ id, movementId, loadKg, logEntryId, date, updatedAt, deleted });
+    }
+  }
+  return rows;
+}
 
 /** The heaviest load of each day on which a movement was loaded, oldest day first. */
 export function loadTrend(entries: readonly LogEntry[], movementId: string): LoadPoint[] {

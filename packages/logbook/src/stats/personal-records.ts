@@ -1,4 +1,5 @@
 import type { LogEntry } from '@workout-timer/catalog';
+import { oldestFirst } from './order';
 
 /** A finished, scored benchmark. A partial result neither earns a PR nor stands in the way of one. */
 const isResult = (entry: LogEntry): boolean =>
@@ -16,30 +17,31 @@ function beats(entry: LogEntry, best: LogEntry): boolean {
   return (moreRounds || moreReps) > 0;
 }
 
-/** Ids settle equal times, so that every device replays the log in the same order. */
-export const oldestFirst = (entries: readonly LogEntry[]): LogEntry[] =>
-  entries
-    .map((entry) => ({ entry, atMs: Date.parse(entry.completedAt) }))
-    .sort((a, b) => a.atMs - b.atMs || (a.entry.id < b.entry.id ? -1 : 1))
-    .map(({ entry }) => entry);
+/** An entry whose flag was already right stays the same object. */
+const withFlag = (entry: LogEntry, isPR: boolean) =>
+  entry.isPR === isPR ? entry : { ...entry, isPR };
+
+/** Marks the PRs among entries that are oldest first. */
+export function replay(entries: readonly LogEntry[]): LogEntry[] {
+  const bests = { rx: new Map<unknown, LogEntry>(), scaled: new Map<unknown, LogEntry>() };
+  function isRecord(result: LogEntry) {
+    const division = result.rx ? bests.rx : bests.scaled;
+    const best = division.get(result.benchmarkId);
+    if (best && !beats(result, best)) return false;
+    division.set(result.benchmarkId, result);
+    return best !== undefined;
+  }
+  return entries.map((entry) => withFlag(entry, isResult(entry) && isRecord(entry)));
+}
 
 /**
  * Sets `isPR` on each result that beats every earlier one of the same benchmark and RX flag. The
- * order is kept, and an entry whose flag was already right is returned as the same object.
+ * entries may come in any order, and keep it.
  */
 export function markPersonalRecords(entries: readonly LogEntry[]): LogEntry[] {
-  const bests = new Map<string, LogEntry>();
-  const records = new Set<LogEntry>();
-  for (const entry of oldestFirst(entries.filter(isResult))) {
-    const contest = `${entry.benchmarkId}:${entry.rx}`;
-    const best = bests.get(contest);
-    if (best && !beats(entry, best)) continue;
-    if (best) records.add(entry);
-    bests.set(contest, entry);
-  }
-  return entries.map((entry) =>
-    entry.isPR === records.has(entry) ? entry : { ...entry, isPR: !entry.isPR },
-  );
+  const inOrder = oldestFirst(entries);
+  const marked = new Map(replay(inOrder).map((entry, index) => [inOrder[index], entry]));
+  return entries.map((entry) => marked.get(entry) ?? withFlag(entry, false));
 }
 
 /** The best finished result of a benchmark. As on a leaderboard, any RX result outranks a scaled one. */

@@ -11,6 +11,7 @@ const text = backupOf({ log, profile: sampleProfile() });
 const file = JSON.parse(text);
 const indented = JSON.stringify(file, null, 2);
 const escaped = (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`;
+const piecesOf = (whole, length) => whole.match(new RegExp(`[^]{1,${length}}`, 'g'));
 
 test.each([
   ['a byte order mark', `\uFEFF${text}`],
@@ -53,6 +54,25 @@ test('a backup cut off at any point says so', () => {
   }
 });
 
+const long = JSON.parse(backupOf({ log: sampleLog(1200) }));
+
+test.each([997, 100_000, 10_000_000])('a long backup in pieces of %i reads whole', (length) => {
+  const pieces = piecesOf(JSON.stringify(long, null, 1), length);
+  expect(finish(parseInSlices(pieces))).toEqual(long);
+});
+
+test('a long backup is known as ours even if its name falls across two pieces', () => {
+  const whole = JSON.stringify(long, null, 1);
+  expect(whole.length).toBeGreaterThan(1_000_000);
+  expect(importOf([whole.slice(0, 20), whole.slice(20)]).entries.added).toBe(1200);
+});
+
+test.each(['', ',,'])('a long list with %j between its records is refused', (separator) => {
+  const record = JSON.stringify({ notes: 'x'.repeat(40_000) });
+  const damaged = `{"log":[${record}${separator}${record}]}`;
+  expect(() => finish(parseInSlices([damaged]))).toThrow(/no longer valid JSON/);
+});
+
 test('a file over 100 MB is refused by its size alone', () => {
   expect(() => checkBackupSize(100_000_000)).not.toThrow();
   expect(() => checkBackupSize(100_000_001)).toThrow(/over 100 MB/);
@@ -70,10 +90,10 @@ test('parsing in slices agrees with JSON.parse, on valid and on damaged text', (
   const anyJson = fc.json({ depthSize: 'xlarge', maxDepth: 6, stringUnit: 'binary-ascii' });
   const anyDamage = fc.constantFrom('', '', '', ...'[]{}",:\\0');
   fc.assert(
-    fc.property(anyJson, fc.nat(), anyDamage, (json, position, damage) => {
+    fc.property(anyJson, fc.nat(), anyDamage, fc.nat(20), (json, position, damage, extra) => {
       const at = position % json.length;
       const candidate = json.slice(0, at) + damage + json.slice(at);
-      expect(outcomeOf(() => finish(parseInSlices(candidate)))).toEqual(
+      expect(outcomeOf(() => finish(parseInSlices(piecesOf(candidate, 1 + extra))))).toEqual(
         outcomeOf(() => JSON.parse(candidate)),
       );
     }),

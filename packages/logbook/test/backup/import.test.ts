@@ -46,12 +46,12 @@ test('an entry that is in the file twice counts once, in its later version', () 
 });
 
 test.each([
-  ['replaced', { updatedAt: later }],
-  ['todayOnly', { todayUpdatedAt: later, defaultBudgetMin: 45 }],
-  ['kept', { level: 'novice' }],
-])('the preview says when the profile is %s', (outcome, changes) => {
+  [['level', 'audioOn'], { updatedAt: later, level: 'novice', audioOn: false }],
+  [['today'], { todayUpdatedAt: later, defaultBudgetMin: 45 }],
+  [[], { level: 'novice' }],
+])('the preview names the parts of the profile that it takes: %j', (outcome, changes) => {
   const held = { profile: sampleProfile({ updatedAt: '2026-01-01T00:00:00.000Z' }) };
-  expect(importOf(backupOf({ profile: sampleProfile(changes) }), held).profile).toBe(outcome);
+  expect(importOf(backupOf({ profile: sampleProfile(changes) }), held).profile).toEqual(outcome);
 });
 
 describe('an unfinished run stays behind', () => {
@@ -84,11 +84,11 @@ test.each([
 test('a damaged profile, and what the old device had set aside, are counted too', () => {
   const unreadable = [{ key: 'log/00', reason: 'damaged', text: '{' }];
   const plan = importOf(backupOf({ profile: sampleProfile({ level: 'elite' }), unreadable }));
-  expect(plan).toMatchObject({ profile: 'kept', unreadableCount: 2 });
+  expect(plan).toMatchObject({ profile: [], unreadableCount: 2 });
 });
 
 test('a long import pauses often, and its progress only rises', () => {
-  const shares = [...planImport(backupOf({ log: sampleLog(1000) }), nothing)];
+  const shares = [...planImport([backupOf({ log: sampleLog(1000) })], nothing)];
   expect(shares.length).toBeGreaterThan(50);
   expect(shares).toEqual([...shares].sort((a, b) => a - b));
   expect(shares.at(-1)).toBeGreaterThan(0.95);

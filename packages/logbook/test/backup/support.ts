@@ -9,4 +9,6 @@ export function backupOf(content) {
   return pieces.join('');
 }
 
-export const importOf = (text, held = {}) => finish(planImport(text, { ...nothing, ...held }));
+/** `text` is whole, or a list of pieces. */
+export const importOf = (text, held = {}) =>
+  finish(planImport([text].flat(), { ...nothing, ...held }));

@@ -7,12 +7,13 @@ export type Job<Result = void> = Generator<number, Result, void>;
 /** Takes the text of a file, piece by piece. */
 export type Write = (text: string) => void;
 
-const SLICE_LENGTH = 50;
+/** Records to a piece of a file. Each write costs a call to the system, however short it is. */
+export const PIECE_LENGTH = 150;
 
 /** Hands `work` a list in short slices. */
-export function* inSlices<T>(list: readonly T[], work: (slice: T[]) => void): Job {
-  for (let start = 0; start < list.length; start += SLICE_LENGTH) {
-    work(list.slice(start, start + SLICE_LENGTH));
+export function* inSlices<T>(list: readonly T[], work: (slice: T[]) => void, length = 50): Job {
+  for (let start = 0; start < list.length; start += length) {
+    work(list.slice(start, start + length));
     yield start / list.length;
   }
 }
