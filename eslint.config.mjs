@@ -88,6 +88,11 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/#[0-9a-fA-F]{6}/]', message: 'Use a theme token.' },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=type(string)]',
+          message: 'A phone refuses text outside a Text.',
+        },
       ],
     },
   },

@@ -32,7 +32,7 @@ const project = (os) => ({
       'babel-jest',
       {
         configFile: require.resolve('./apps/mobile/babel.config.js'),
-        caller: { name: 'metro', bundler: 'metro', platform: os },
+        caller: { name: 'metro', bundler: 'metro', platform: os, supportsReactCompiler: true },
       },
     ],
   },

@@ -3,10 +3,10 @@
 @tailwind utilities;
 
 html {
-  font-size: 24px;
+  font-size: 20px;
 }
 
 button:focus {
-  outline: 6px solid rgb(var(--sky));
-  outline-offset: 4px;
+  outline: 4px solid rgb(var(--sky));
+  outline-offset: 2px;
 }

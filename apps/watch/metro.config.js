@@ -1,9 +1,2 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  // The browser's size, so that a screen measures the same on a phone.
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+// The browser's text size, so that a screen measures the same on a device.
+module.exports = require('@workout-timer/app-core/metro')(__dirname, 16);

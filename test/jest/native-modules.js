@@ -23,6 +23,7 @@ jest.mock('react-native-health-connect', () => ({
   initialize: jest.fn(async () => true),
   getGrantedPermissions: jest.fn(async () => []),
   insertRecords: jest.fn(),
+  requestPermission: jest.fn(async () => []),
 }));
 jest.mock('react-native-wear-connectivity', () => ({
   sendMessage: jest.fn(),

@@ -5,13 +5,14 @@ import {
   useEntitlement,
   useEntitlementChecks,
 } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
-import { useStoredProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
+import { useIsOnboarded } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { StatusBar } from 'expo-status-bar';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { View } from 'react-native';
 import { RunHost } from '@/src/features/clock/ui/run-host';
 import { OtherDevices } from '@/src/features/devices/ui/other-devices';
 import { HingeProvider } from '@/src/features/posture/hooks/use-posture';
+import { useSplashUntil } from '@/src/lib/splash';
 import { Navigation } from './navigation/navigation';
 import { Stack } from './navigation/stack';
 
@@ -27,14 +28,15 @@ export function Root() {
 }
 
 function App() {
-  const { data: profile, error, refetch } = useStoredProfile();
+  const { data: isOnboarded, error, refetch } = useIsOnboarded();
   const entitlement = useEntitlement();
   useEntitlementChecks();
+  useSplashUntil(!entitlement.isLoading && (isOnboarded !== undefined || error !== null));
 
   // Otherwise a member's first quick tap could meet the paywall.
   if (entitlement.isLoading) return null;
 
-  if (profile === undefined) {
+  if (isOnboarded === undefined) {
     return (
       error && (
         <View className="flex-1 justify-center">
@@ -48,9 +50,9 @@ function App() {
 
   return (
     <Navigation>
-      {profile && <OtherDevices />}
+      {isOnboarded && <OtherDevices />}
       <RunHost>
-        <Stack onboarded={profile !== null} />
+        <Stack onboarded={isOnboarded} />
       </RunHost>
     </Navigation>
   );

@@ -4,3 +4,6 @@ import { useDeferredValue, type ReactNode } from 'react';
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(children, null);
 }
+
+/** False at first, then true in a render that yields to taps. Unlike Deferred it never lags again. */
+export const useIsLater = () => useDeferredValue(true, false);

@@ -1,5 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { useColors, type Tone } from '../theme/colors';
+import { use } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { palettes, SchemeContext, type Colors, type Tone } from '../theme/colors';
 
 const variants = {
   title: 'font-bold text-2xl',
@@ -16,6 +17,14 @@ const variants = {
   plain: 'font-normal',
 };
 
+// Made once: a browser turns these into classes, where it works out an inline style at each render.
+const inksOf = (colors: Colors) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+  );
+const inks = { light: inksOf(palettes.light), dark: inksOf(palettes.dark) };
+const digits = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+
 type Props = TextProps & {
   variant?: keyof typeof variants;
   tone?: Tone;
@@ -31,11 +40,11 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const color = useColors()[tone];
+  const ink = inks[use(SchemeContext)][tone];
   return (
     <NativeText
       className={`${variants[variant]} ${className ?? ''}`}
-      style={[{ color }, tabular && { fontVariant: ['tabular-nums'] }, style]}
+      style={[ink, tabular && digits.tabular, style]}
       {...rest}
     />
   );

@@ -14,18 +14,36 @@ const variables = (palette) =>
 const inPixels = (scale) =>
   mapValues(scale, (size) => (size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size));
 
+/** These utilities set some fifty variables on every element, which a browser must work out. */
+const unusedAndCostly = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 /** Tailwind settings for an app, given the globs of its own source. */
 module.exports = (content) => ({
   content: [...content, path.join(__dirname, '../{components,features}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight of Inter is its own family, so `font-bold` names a family and not a weight.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight of Inter is its own family, so `font-bold` names a family and not a weight.
+    fontWeight: false,
+    // react-native-web has a reset of its own.
+    preflight: false,
+    ...Object.fromEntries(unusedAndCostly.map((name) => [name, false])),
+  },
   theme: {
     colors: {
       transparent: 'transparent',
-      // Tailwind's reset colours an empty field with this.
-      gray: { 400: 'rgb(var(--muted))' },
       ...mapValues(tokens.dark, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
     },
     fontFamily: {

@@ -1,4 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useIsLater } from '@workout-timer/app-core/components/deferred';
+import type { ReactNode } from 'react';
 import type { TabRoutes } from '@/src/lib/routes';
 import { BenchmarksScreen } from '../screens/benchmarks-screen';
 import { LogScreen } from '../screens/log-screen';
@@ -10,11 +13,21 @@ import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** Builds a tab in the background, between taps, so that opening it only has to show it. */
+function BuiltAhead({ children }: { children: ReactNode }) {
+  const isLater = useIsLater();
+  return (useIsFocused() || isLater) && children;
+}
+
+const screenLayout: typeof scenes.screenLayout = ({ route, children }) =>
+  scenes.screenLayout({ route, children: <BuiltAhead>{children}</BuiltAhead> });
+
 export function Tabs() {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      {...scenes}
+      screenOptions={{ headerShown: false, lazy: false }}
+      layout={scenes.layout}
+      screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -1,8 +1,10 @@
 import { Button } from '@workout-timer/app-core/components/button';
+import { Deferred } from '@workout-timer/app-core/components/deferred';
 import { benchmarkById } from '@workout-timer/catalog';
 import Play from 'lucide-react-native/icons/play';
 import { Screen } from '@/src/components/screen';
-import { BenchmarkDetail } from '@/src/features/benchmarks/ui/benchmark-detail';
+import { PastResults } from '@/src/features/benchmarks/ui/past-results';
+import { Prescription } from '@/src/features/benchmarks/ui/prescription';
 import { useStartWorkout } from '@/src/features/clock/hooks/use-start-workout';
 import type { ScreenProps } from '@/src/lib/routes';
 
@@ -13,7 +15,6 @@ export function BenchmarkScreen({ route }: ScreenProps<'Benchmark'>) {
   return (
     <Screen
       title={benchmark.name}
-      scroll={false}
       footer={
         <Button
           variant="primary"
@@ -23,7 +24,10 @@ export function BenchmarkScreen({ route }: ScreenProps<'Benchmark'>) {
         />
       }
     >
-      <BenchmarkDetail benchmark={benchmark} />
+      <Prescription benchmark={benchmark} />
+      <Deferred>
+        <PastResults benchmarkId={benchmark.id} />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { Deferred } from '@workout-timer/app-core/components/deferred';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
 import { movementById } from '@workout-timer/catalog';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -21,7 +22,9 @@ export function MovementScreen({ route }: ScreenProps<'Movement'>) {
     <Screen title={movement.name}>
       <MovementClip key={movement.id} movement={movement} />
       <MovementGuide movement={movement} />
-      <JournalCard movementId={movement.id} />
+      <Deferred>
+        <JournalCard movementId={movement.id} />
+      </Deferred>
     </Screen>
   );
 }

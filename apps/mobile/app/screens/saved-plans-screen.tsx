@@ -17,11 +17,7 @@ export function SavedPlansScreen({ navigation }: ScreenProps<'SavedPlans'>) {
     );
 
   return (
-    <Screen
-      title="Saved plans"
-      scroll={false}
-      footer={error && <Notice kind="error" message={error.message} />}
-    >
+    <Screen title="Saved plans" footer={error && <Notice kind="error" message={error.message} />}>
       <SavedPlanList onOpen={putOnToday} />
     </Screen>
   );

@@ -1,27 +1,31 @@
-import { FlatList, type FlatListProps } from 'react-native';
+import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 
-/** Rows arrive a few at a time, so that a tap never waits for more than a few. */
-export const listDefaults = {
-  initialNumToRender: 8,
-  maxToRenderPerBatch: 3,
-  updateCellsBatchingPeriod: 16,
-  windowSize: 11,
-  contentContainerStyle: {
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
-    paddingHorizontal: 16,
-    paddingBottom: 8,
-  },
+/** A browser takes this as plain CSS, so it uses none of React Native's shorthands. */
+const column = {
+  width: '100%',
+  maxWidth: 720,
+  marginLeft: 'auto',
+  marginRight: 'auto',
+  paddingLeft: 16,
+  paddingRight: 16,
+  paddingBottom: 8,
+  boxSizing: 'border-box',
 } as const;
 
-/** Rows are never recycled, so the keyboard and screen readers meet them in the order shown. */
-export function List<Item extends { id: string }>(props: FlatListProps<Item>) {
+const idOf = ({ id }: { id: string }) => id;
+
+/** Draws only the rows near the screen. They are drawn again when `renderItem` changes. */
+export function List<Item extends { id: string }>(props: LegendListProps<Item>) {
   return (
-    <FlatList
-      {...listDefaults}
+    <LegendList
+      style={{ flex: 1 }}
+      contentContainerStyle={column}
+      keyExtractor={idOf}
+      extraData={props.renderItem}
+      estimatedItemSize={100}
+      recycleItems
+      showImmediately
       {...props}
-      contentContainerStyle={[listDefaults.contentContainerStyle, props.contentContainerStyle]}
     />
   );
 }

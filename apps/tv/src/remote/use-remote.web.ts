@@ -1,16 +1,13 @@
+import { firstFocus } from '@workout-timer/app-core/features/companion/ui/first-focus';
 import { useEffect } from 'react';
 
 const steps: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function buttons(): HTMLElement[] {
-  const scope = document.querySelector('[role=dialog]') ?? document;
-  return [...scope.querySelectorAll<HTMLElement>('button:enabled')];
-}
-
 function moveFocus(step: number) {
-  const all = buttons();
+  const all = [...document.querySelectorAll<HTMLElement>('button:enabled')];
   const index = all.findIndex((button) => button === document.activeElement);
-  all.at(index < 0 ? 0 : (index + step) % all.length)?.focus();
+  const first = document.getElementById(firstFocus.id) ?? all[0];
+  (index < 0 ? first : all.at((index + step) % all.length))?.focus();
 }
 
 /** In a browser the arrow keys step through the buttons, and one of them always has the focus. */

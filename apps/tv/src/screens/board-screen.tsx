@@ -7,44 +7,55 @@ import {
   useRestorePurchases,
 } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
 import { useBoard } from '@workout-timer/app-core/features/companion/hooks/use-board';
+import { firstFocus } from '@workout-timer/app-core/features/companion/ui/first-focus';
 import { PlanBoard } from '@workout-timer/app-core/features/plan/ui/plan-board';
 import { SyncNotice } from '@workout-timer/app-core/features/sync/ui/sync-notice';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
-
-/** Nobody scrolls a TV, so a longer plan is set smaller. */
-const MOST_LARGE_LINES = 8;
+import { Column, ShrunkToFit } from './picture';
 
 export function BoardScreen() {
   const { profile, isUnlocked, plan, waiting, start } = useBoard('tv');
   if (!isUnlocked) return <Locked />;
-  const lineCount = plan?.blocks.flatMap((block) => block.items).length ?? 0;
 
+  const notices = (
+    <>
+      <SyncNotice />
+      {waiting !== undefined && <Notice message={waiting} />}
+    </>
+  );
+
+  if (!plan) {
+    return (
+      <Column>
+        <EmptyState
+          icon={Smartphone}
+          title="No workout yet"
+          hint="Switch on Sync on your phone, then spin today's workout there. Both must use the same cloud account."
+        />
+        {notices}
+      </Column>
+    );
+  }
   return (
-    <View className="flex-1 flex-row items-center gap-16">
+    <View className="flex-1 flex-row items-center gap-12">
       <View role="region" aria-label="Today's workout" className="flex-[2]">
-        {plan ? (
-          <PlanBoard
-            plan={plan}
-            options={profile}
-            size={lineCount > MOST_LARGE_LINES ? 'phone' : 'tv'}
-          />
-        ) : (
-          <EmptyState
-            icon={Smartphone}
-            title="No workout yet"
-            hint="Switch on Sync on your phone, then spin today's workout there."
-          />
-        )}
+        <ShrunkToFit>
+          <PlanBoard plan={plan} options={profile} size="tv" />
+        </ShrunkToFit>
       </View>
       <View className="flex-1 gap-4">
-        {plan && (
-          <Button variant="primary" label="Start" icon={Play} className="h-24" onPress={start} />
-        )}
-        <SyncNotice />
-        {waiting !== undefined && <Notice message={waiting} />}
+        <Button
+          variant="primary"
+          label="Start"
+          icon={Play}
+          className="h-20"
+          onPress={start}
+          {...firstFocus}
+        />
+        {notices}
       </View>
     </View>
   );
@@ -61,7 +72,12 @@ function Locked() {
         title="The TV app needs a membership"
         hint="Buy it on your phone, then restore it here."
       >
-        <Button label="Restore" busy={restore.isPending} onPress={() => restore.mutate()} />
+        <Button
+          label="Restore"
+          busy={restore.isPending}
+          onPress={() => restore.mutate()}
+          {...firstFocus}
+        />
         {/* A browser has no store account that the phone's purchase could be restored from. */}
         {billing.isTest && (
           <Button label="Test purchase" onPress={() => purchase.mutate('lifetime')} />

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 export function RoundPage({ children }: { children: ReactNode }) {
   return (
     <ScrollView showsVerticalScrollIndicator={false} tabIndex={0}>
-      <View className="gap-1.5 px-7 pb-16 pt-6">{children}</View>
+      <View className="gap-1.5 px-[10%] pb-16 pt-6">{children}</View>
     </ScrollView>
   );
 }

@@ -43,7 +43,9 @@ async function ask<T>(question: () => Promise<T>): Promise<T> {
 }
 
 async function fetchListings(): Promise<ProductOrSubscription[]> {
-  const listings = await ask(() => fetchProducts({ skus: Object.values(skus), type: 'all' }));
+  const found = await ask(() => fetchProducts({ skus: Object.values(skus), type: 'all' }));
+  // Google Play lists a product that it could not fetch too, with an empty price.
+  const listings = found?.filter(({ displayPrice }) => displayPrice !== '');
   if (!listings?.length) throw new Error(STORE_UNAVAILABLE);
   return listings;
 }

@@ -12,10 +12,12 @@ const entitlementQuery = documentQuery(entitlementDocument);
 export const useEntitlement = () => useQuery(entitlementQuery);
 
 /** One membership opens every paid feature. No feature means free. */
-export function useIsUnlocked(feature: Feature | undefined): boolean {
-  const { data } = useEntitlement();
-  return feature === undefined || data?.active === true;
+export function useUnlocks(): (feature: Feature | undefined) => boolean {
+  const isMember = useEntitlement().data?.active === true;
+  return (feature) => feature === undefined || isMember;
 }
+
+export const useIsUnlocked = (feature: Feature | undefined): boolean => useUnlocks()(feature);
 
 /** Mount once per app: listens to the store, and asks it again at launch and on each return. */
 export function useEntitlementChecks(): void {

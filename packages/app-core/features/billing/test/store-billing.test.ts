@@ -56,6 +56,25 @@ test("offers the three products at the store's prices", async () => {
   ]);
 });
 
+const unfetched = ({ id }) => ({
+  id,
+  type: 'in-app',
+  displayPrice: '',
+  productStatusAndroid: 'unknown',
+});
+
+test('a product that Google Play could not fetch is not offered', async () => {
+  iap.fetchProducts.mockResolvedValue([listings[0], ...listings.slice(1).map(unfetched)]);
+  expect(await billing.getProducts()).toEqual([{ product: 'lifetime', price: '€60' }]);
+});
+
+test('a store that could fetch no product is unavailable, and lapses nobody', async () => {
+  await entitlementDocument.write(paid);
+  iap.fetchProducts.mockResolvedValue(listings.map(unfetched));
+  await expect(billing.getProducts()).rejects.toThrow('Store unavailable, try later.');
+  expect(await billing.getEntitlement()).toEqual(paid);
+});
+
 test('saves a purchase before it finishes the transaction', async () => {
   const purchase = purchaseOf('yearly');
   let heldAtFinish;

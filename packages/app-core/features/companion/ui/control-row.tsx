@@ -1,11 +1,12 @@
 import type { ClockFace } from '@workout-timer/clock';
 import { Button } from '../../../components/button';
 import { controlsOf, type Control } from '../../run/domain/controls';
-import { useActiveRun } from '../../run/hooks/use-active-run';
+import { useRunStore } from '../../run/hooks/use-run-store';
+import { firstFocus } from './first-focus';
 
 /** The phone's clock controls as plain buttons, the main one first. */
 export function ControlRow({ face, className }: { face: ClockFace; className?: string }) {
-  const { tap } = useActiveRun();
+  const { tap } = useRunStore();
   const { main, finish, others } = controlsOf(face);
   const controls: Control[] = [main, ...(finish ? [finish] : []), ...others];
 
@@ -14,9 +15,10 @@ export function ControlRow({ face, className }: { face: ClockFace; className?: s
     <Button
       key={index === 0 ? 'main' : action}
       label={label}
-      variant={index === 0 ? 'primary' : 'secondary'}
+      variant={index === 0 && !disabled ? 'primary' : 'secondary'}
       className={`${disabled ? 'opacity-60' : 'opacity-100'} ${className ?? ''}`}
       onPress={() => action !== 'score' && !disabled && tap(action)}
+      {...(index === 0 && firstFocus)}
     />
   ));
 }

@@ -1,15 +1,16 @@
 import { scoreKindOf, type RunCheckpoint } from '@workout-timer/catalog';
 import { scoreFieldsByKind } from '@workout-timer/logbook';
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '../../../components/button';
 import { Notice } from '../../../components/notice';
 import { Text } from '../../../components/text';
 import { undoLabels } from '../../run/domain/clock-text';
-import { useActiveRun } from '../../run/hooks/use-active-run';
+import { useRunStore } from '../../run/hooks/use-run-store';
 import { useClockFace } from '../../run/hooks/use-clock';
 import type { Recorder } from '../../score/domain/entry-of-run';
 import { useSaveRun } from '../../score/hooks/use-save-run';
+import { DiscardButton } from './discard-button';
+import { firstFocus } from './first-focus';
 import { ScoreStepper } from './score-stepper';
 
 // Clearing the run is what leads back to the board.
@@ -19,9 +20,8 @@ const leave = { onSaved() {}, onDiscarded() {} };
 export function ScorePrompt({ checkpoint, ...recorder }: Recorder & { checkpoint: RunCheckpoint }) {
   const run = useSaveRun(checkpoint, { ...recorder, ...leave });
   const { control } = run.score.form;
-  const { tap } = useActiveRun();
+  const { tap } = useRunStore();
   const undoes = useClockFace()?.undoes;
-  const [isDiscarding, setDiscarding] = useState(false);
 
   return (
     <>
@@ -33,8 +33,11 @@ export function ScorePrompt({ checkpoint, ...recorder }: Recorder & { checkpoint
           key={name}
           control={control}
           name={name}
-          render={({ field }) => (
-            <ScoreStepper field={name} text={field.value} onChange={field.onChange} />
+          render={({ field, fieldState: { error } }) => (
+            <>
+              <ScoreStepper field={name} text={field.value} onChange={field.onChange} />
+              {error?.message !== undefined && <Notice kind="error" message={error.message} />}
+            </>
           )}
         />
       ))}
@@ -50,13 +53,15 @@ export function ScorePrompt({ checkpoint, ...recorder }: Recorder & { checkpoint
         )}
       />
       {run.saveError !== undefined && <Notice kind="error" message={run.saveError} />}
-      <Button variant="primary" label="Save" busy={run.isSaving} onPress={() => run.save()} />
-      {undoes && <Button label={undoLabels[undoes]} onPress={() => tap('undo')} />}
       <Button
-        variant="danger"
-        label={isDiscarding ? 'Yes, discard it' : 'Discard'}
-        onPress={() => (isDiscarding ? run.discard() : setDiscarding(true))}
+        variant="primary"
+        label="Save"
+        busy={run.isSaving}
+        onPress={() => run.save()}
+        {...firstFocus}
       />
+      {undoes && <Button label={undoLabels[undoes]} onPress={() => tap('undo')} />}
+      <DiscardButton onDiscard={run.discard} />
     </>
   );
 }

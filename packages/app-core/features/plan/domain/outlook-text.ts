@@ -1,6 +1,8 @@
 import { countOf, formatDuration } from '@workout-timer/catalog';
 import type { BlockOutlook, PlanOutlook } from '@workout-timer/generator';
 
+const nouns = { rounds: 'round', intervals: 'interval', reps: 'rep' };
+
 const minutes = (sec: number) => Math.round(sec / 60);
 
 export function estimateText({ estimateSec, range }: PlanOutlook): string {
@@ -13,7 +15,7 @@ export function scoreText({ score }: PlanOutlook): string | undefined {
   if (!score) return undefined;
   const { measure, value } = score;
   if (measure === 'sec') return `About ${minutes(value)} min`;
-  return `About ${countOf(Math.round(value), measure === 'rounds' ? 'round' : 'rep')}`;
+  return `About ${countOf(Math.round(value), nouns[measure])}`;
 }
 
 export function rangeText({ range, ownPace }: PlanOutlook): string | undefined {

@@ -1,7 +1,7 @@
 import type { WorkoutPlan } from '@workout-timer/catalog';
 import { planOutlook } from '@workout-timer/generator';
 import { useMemo } from 'react';
-import { useLog } from '../../records/hooks/use-log';
+import { useRecentEntries } from '../../records/hooks/use-log';
 import { useProfile } from '../../records/hooks/use-profile';
 import { blockOutlookText, estimateText, rangeText, scoreText } from '../domain/outlook-text';
 
@@ -12,7 +12,7 @@ export function useOutlook(plan: WorkoutPlan) {
   const profile = useProfile();
   const level = plan.level ?? profile.level;
   const loadStandard = plan.loadStandard ?? profile.loadStandard;
-  const { data: history } = useLog();
+  const history = useRecentEntries();
 
   return useMemo(() => {
     const outlook = planOutlook(plan, { level, loadStandard, history });

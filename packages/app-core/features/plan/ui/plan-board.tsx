@@ -13,6 +13,7 @@ import { useColors } from '../../../theme/colors';
 
 const sizes = {
   phone: { heading: 'text-xl', line: 'text-base', note: 'text-sm' },
+  page: { heading: 'text-3xl', line: 'text-2xl', note: 'text-xl' },
   tv: { heading: 'text-4xl', line: 'text-3xl', note: 'text-2xl' },
   watch: { heading: 'text-sm', line: 'text-sm', note: 'text-xs' },
 };

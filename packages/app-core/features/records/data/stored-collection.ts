@@ -1,8 +1,9 @@
-import { mergeRecord, nextStamp, type Stamped } from '@workout-timer/logbook';
-import * as v from 'valibot';
+import { inSlices, LOG_BATCH, mergeRecord, nextStamp, type Stamped } from '@workout-timer/logbook';
+import type * as v from 'valibot';
+import { runJob } from '../../../lib/run-job';
 import { createListeners, type Origin } from '../domain/listeners';
 import { byShard, shardKey } from '../domain/shard-key';
-import { checkBeforeWrite } from '../domain/stored-value';
+import { checkBeforeWrite, firstReadable } from '../domain/stored-value';
 import { keyValue } from './key-value';
 import { changeRecords, readRecords, storedKeys } from './storage';
 
@@ -13,7 +14,7 @@ type MergeOptions = { origin?: Origin; onProgress?: (mergedCount: number) => voi
 /** An import in another tab writes every key. Gathering them spares this tab 256 redraws. */
 const GATHER_MS = 200;
 
-const hasId = (record: unknown, id: string) =>
+const hasId = (id: string) => (record: unknown) =>
   typeof record === 'object' && record !== null && 'id' in record && record.id === id;
 
 const stampAfter = (held: Stamped | undefined) =>
@@ -36,12 +37,11 @@ export function storedCollection<T extends Stamped>(
     await changeRecords(key, (stored) => {
       const records = [...stored];
       for (const { id, next } of edits) {
-        const index = records.findIndex((record) => hasId(record, id) && v.is(schema, record));
-        const held = index < 0 ? undefined : v.parse(schema, records[index]);
-        const edited = next(held);
-        if (edited === held || edited === undefined) continue;
+        const held = firstReadable(schema, records.filter(hasId(id)));
+        const edited = next(held?.value);
+        if (edited === held?.value || edited === undefined) continue;
         const checked = checkBeforeWrite(schema, edited);
-        records[index < 0 ? records.length : index] = checked;
+        records[held ? records.indexOf(held.found) : records.length] = checked;
         changed.set(id, checked);
       }
       return changed.size > 0 ? records : stored;
@@ -81,6 +81,9 @@ export function storedCollection<T extends Stamped>(
       return records;
     },
 
+    /** Whether a record has this id, even a deleted one. */
+    has: async (id: string) => (await readShard(shardKey(name, id))).some(hasId(id)),
+
     /** Adds a record, or replaces the one with its id, and stamps it. */
     save: (record: Omit<T, 'updatedAt'> & Stamped) =>
       editOne({ id: record.id, next: (held) => ({ ...record, updatedAt: stampAfter(held) }) }),
@@ -95,15 +98,18 @@ export function storedCollection<T extends Stamped>(
 
     /** Takes each record that beats the one held. After a failure it is safe to call again. */
     async merge(records: readonly T[], { origin = 'sync', onProgress }: MergeOptions = {}) {
+      const shards = new Map<string, T[]>();
+      await runJob(inSlices(records, (slice) => byShard(name, slice, shards)));
       const changed: T[] = [];
       let mergedCount = 0;
       try {
-        for (const [key, shard] of byShard(name, records)) {
+        for (const [key, shard] of shards) {
           const edits = shard.map((incoming): Edit<T> => ({
             id: incoming.id,
             next: (held) => (held ? mergeRecord(held, incoming) : incoming),
           }));
           changed.push(...(await editShard(key, edits)));
+          if (changed.length >= LOG_BATCH) notify(changed.splice(0), origin);
           mergedCount += shard.length;
           onProgress?.(mergedCount);
         }

@@ -1,6 +1,6 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 import { createListeners, type Origin } from '../domain/listeners';
-import { checkBeforeWrite } from '../domain/stored-value';
+import { checkBeforeWrite, firstReadable } from '../domain/stored-value';
 import { keyValue } from './key-value';
 import { changeRecords, readRecords } from './storage';
 
@@ -18,11 +18,11 @@ export function storedDocument<T>(key: string, schema: v.GenericSchema<unknown, 
     let held: T | null = null;
     let next: T | null = null;
     await changeRecords(key, (stored) => {
-      const found = stored.find((record) => v.is(schema, record));
-      held = found === undefined ? null : v.parse(schema, found);
+      const readable = firstReadable(schema, stored);
+      held = readable?.value ?? null;
       next = change(held);
       if (next === held) return stored;
-      const setAside = stored.filter((record) => record !== found);
+      const setAside = stored.filter((record) => record !== readable?.found);
       return next === null ? setAside : [checkBeforeWrite(schema, next), ...setAside];
     });
     if (next !== held) notify(next, origin);

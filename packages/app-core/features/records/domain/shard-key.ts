@@ -12,8 +12,12 @@ export function shardKey(collection: string, id: string): string {
   return `${collection}/${(hash % SHARD_COUNT).toString(16).padStart(2, '0')}`;
 }
 
-export function byShard<T extends { id: string }>(collection: string, records: readonly T[]) {
-  const shards = new Map<string, T[]>();
+/** Adds records to `shards`, under their keys. */
+export function byShard<T extends { id: string }>(
+  collection: string,
+  records: readonly T[],
+  shards = new Map<string, T[]>(),
+) {
   for (const record of records) {
     const key = shardKey(collection, record.id);
     const shard = shards.get(key);

@@ -70,6 +70,15 @@ export function checkStored<T>(
   return { records, unreadable };
 }
 
+/** The first of `records` that can be read: as it was `found`, and as its checked `value`. */
+export function firstReadable<T>(schema: v.GenericSchema<unknown, T>, records: StoredRecords) {
+  for (const found of records) {
+    const result = v.safeParse(schema, found, { abortEarly: true });
+    if (result.success) return { found, value: result.output };
+  }
+  return undefined;
+}
+
 /** Refuses a record that could not be read back. */
 export function checkBeforeWrite<T>(schema: v.GenericSchema<unknown, T>, record: unknown): T {
   const result = v.safeParse(schema, record);

@@ -1,14 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Profile } from '@workout-timer/catalog';
 import type { ProfileChanges } from '@workout-timer/logbook';
-import { useMemo } from 'react';
 import { defaultProfile, type FullProfile } from '../data/default-profile';
 import { profileRepository } from '../data/profile-repository';
 import { liveQuery } from './live-query';
 
 const edits = { mutationKey: ['edit-profile'] };
 
-const profileQuery = liveQuery<Profile | null>('profile', {
+const storedProfile = liveQuery<Profile | null>('profile', {
   load: profileRepository.read,
   follow: (update, client) =>
     profileRepository.subscribe((profile) => {
@@ -17,15 +16,16 @@ const profileQuery = liveQuery<Profile | null>('profile', {
     }),
 });
 
-/**
- * Its data is null until onboarding is done. Each edit is read back from storage, and sharing keeps
- * what it left alone from looking new to the screens.
- */
-export const useStoredProfile = () => useQuery({ ...profileQuery, structuralSharing: true });
+/** Each edit is read back from storage. Sharing keeps what it left alone from looking new. */
+const profileQuery = { ...storedProfile, structuralSharing: true };
+
+const exists = (profile: Profile | null) => profile !== null;
+
+export const useIsOnboarded = () => useQuery({ ...profileQuery, select: exists });
 
 export function useProfile(): FullProfile {
-  const { data } = useStoredProfile();
-  return useMemo(() => ({ ...defaultProfile, ...data }), [data]);
+  const { data } = useQuery(profileQuery);
+  return { ...defaultProfile, ...data };
 }
 
 /** Shows the change at once, and takes it back if it cannot be saved. */

@@ -5,7 +5,7 @@ import { sampleLog } from '../../../../../test/sample-log';
 import { createQueryClient } from '../../../lib/query-client';
 import { logRepository } from '../data/log-repository';
 import { profileRepository } from '../data/profile-repository';
-import { useDeleteEntry, useLog, useSaveEntry } from '../hooks/use-log';
+import { useActivity, useDeleteEntry, useLoadTrend, useLog, useSaveEntry } from '../hooks/use-log';
 import { useProfile, useUpdateProfile } from '../hooks/use-profile';
 import { useDeleteSavedPlan, useSavedPlans, useSavePlan } from '../hooks/use-saved-plans';
 import { UnreadableNotice } from '../ui/unreadable-notice';
@@ -69,6 +69,21 @@ test('deleting a PR moves the flag, and stamps no other entry', async () => {
   await act(() => result.current.remove.mutateAsync(results[1].id));
 
   await eventually(() => expect(records()).toEqual([{ ...results[2], isPR: true }]));
+});
+
+test('the streak and the journal follow an entry that is moved to another day', async () => {
+  const loads = [{ movementId: 'thruster', loadKg: 43 }];
+  const [entry] = sampleLog(1, { lastDay: '2027-01-02' });
+  await logRepository.merge([{ ...entry, loads }]);
+  const { result } = renderHook(
+    () => [useActivity('2027-01-06')?.streak, useLoadTrend('thruster').data],
+    launch(),
+  );
+  await eventually(() => expect(result.current).toEqual([0, [{ day: '2027-01-02', loadKg: 43 }]]));
+
+  await act(() => logRepository.save({ ...entry, loads, localDate: '2027-01-05' }));
+
+  await eventually(() => expect(result.current).toEqual([1, [{ day: '2027-01-05', loadKg: 43 }]]));
 });
 
 test('a plan saved twice is listed once, and a deleted one not at all', async () => {

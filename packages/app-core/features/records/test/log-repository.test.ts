@@ -76,3 +76,14 @@ test('a merge writes and announces only what changed', async () => {
   expect(disk.writeCount()).toBe(2);
   expect(byId(await logRepository.readAll())).toEqual(byId([old, added]));
 });
+
+test('a long merge announces its records in batches, each record once', async () => {
+  const listener = jest.fn();
+  const unsubscribe = logRepository.subscribe(listener);
+  await logRepository.merge(sampleLog(600));
+  unsubscribe();
+
+  const batches = listener.mock.calls.map(([changed]) => changed);
+  expect(batches).toHaveLength(3);
+  expect(batches.flat()).toHaveLength(600);
+});

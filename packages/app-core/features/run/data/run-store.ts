@@ -9,7 +9,7 @@ import {
 } from '@workout-timer/clock';
 import { AppState } from 'react-native';
 import { newId } from '../../../lib/id';
-import { checkpointDocument } from './checkpoint-document';
+import { checkpointDocument, readUnsavedRun } from './checkpoint-document';
 import { createCheckpointWriter } from './checkpoint-writer';
 import { isHidden, startStopwatch } from './stopwatch';
 
@@ -106,8 +106,7 @@ export function createRunStore() {
     };
   }
 
-  const loading = checkpointDocument
-    .read()
+  const loading = readUnsavedRun()
     .catch(() => null)
     .then(recover);
 

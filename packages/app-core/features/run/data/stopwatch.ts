@@ -7,8 +7,6 @@ const deviceTime = (): DeviceTime => ({ monotonicMs: performance.now(), wallMs: 
 export const isHidden = (status: AppStateStatus): boolean =>
   status === 'background' || status === 'inactive';
 
-export type Stopwatch = ReturnType<typeof startStopwatch>;
-
 /** A run's time on this device, from zero or onward from a checkpoint. */
 export function startStopwatch(from?: RunCheckpoint) {
   let time = from ? timeAfterRestart(from, deviceTime()) : { ...deviceTime(), atMs: 0 };

@@ -11,7 +11,7 @@ export type Control = {
 export type ControlSet = {
   /** The largest target. */
   main: Control;
-  /** Finish, beside +1 Round, for an athlete who does not tap off every round. */
+  /** Finish, beside +1 Round or Next, for an athlete who does not tap off every round or station. */
   finish?: Control;
   others: Control[];
 };
@@ -21,7 +21,7 @@ export const pauseControl = ({ state }: ClockFace): Control =>
 
 /** A block's controls keep their places through its rest, so a late tap hits nothing else. */
 export function controlsOf(face: ClockFace): ControlSet {
-  const { blockTaps, taps, undoes, isLastRound } = face;
+  const { blockTaps, taps, undoes, isLastRound, isLastStation, isLastBlock } = face;
   const counting = (action: ClockFace['taps'][number], label: string): Control => ({
     action,
     label,
@@ -38,10 +38,14 @@ export function controlsOf(face: ClockFace): ControlSet {
 
   if (isOver(face)) return { main: { action: 'score', label: 'Score' }, others: undoIfAny };
   if (blockTaps.includes('round')) {
-    const canFinishEarly = blockTaps.includes('finishBlock') && !isLastRound;
+    const step = blockTaps.includes('station')
+      ? ({ action: 'station', label: 'Next', isLast: isLastStation } as const)
+      : ({ action: 'round', label: '+1 Round', isLast: isLastRound } as const);
+    const finishLabel = isLastBlock ? 'Finish' : 'Finish block';
+    const canFinishEarly = blockTaps.includes('finishBlock') && !step.isLast;
     return {
-      main: counting('round', isLastRound ? 'Finish' : '+1 Round'),
-      finish: canFinishEarly ? counting('finishBlock', 'Finish') : undefined,
+      main: counting(step.action, step.isLast ? finishLabel : step.label),
+      finish: canFinishEarly ? counting('finishBlock', finishLabel) : undefined,
       others: [undo, pause, rep],
     };
   }

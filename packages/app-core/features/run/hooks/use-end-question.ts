@@ -1,4 +1,4 @@
-import { readClock } from '@workout-timer/clock';
+import { DOUBLE_TAP_MS, readClock } from '@workout-timer/clock';
 import { useState } from 'react';
 import { useRunStore } from './use-run-store';
 
@@ -21,6 +21,8 @@ export function useEndQuestion() {
       if (run) setAsked({ isOpen: true, atMs, elapsedMs: readClock(run, atMs).elapsedMs });
     },
     goOn: close,
+    /** The second half of a double tap on End lands beside the question, and is no answer. */
+    dismiss: () => store.nowMs() - asked.atMs > DOUBLE_TAP_MS && close(),
     score() {
       store.tap('end', asked.atMs);
       close();

@@ -1,13 +1,12 @@
 import { formatDuration } from '@workout-timer/catalog';
 import type { ClockFace } from '@workout-timer/clock';
-import type { ViewProps } from 'react-native';
 import { spokenTime } from '../domain/clock-text';
 import { phaseLooks } from '../domain/phase-look';
 import { useShownSec } from '../hooks/use-clock';
-import { FittedDigits } from './fitted-digits';
+import { FittedDigits, type DigitsBox } from './fitted-digits';
 
 /** The running time, filling the box that the caller gives it. All that a tick redraws. */
-export function ClockDigits({ face, ...box }: ViewProps & { face: ClockFace }) {
+export function ClockDigits({ face, ...box }: DigitsBox & { face: ClockFace }) {
   const sec = useShownSec();
   return (
     <FittedDigits

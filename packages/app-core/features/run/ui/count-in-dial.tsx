@@ -38,7 +38,7 @@ export function CountInDial({ face, size }: { face: ClockFace; size: number }) {
           text={String(sec)}
           spoken={spokenTime(sec, true)}
           tone="on-accent"
-          style={{ width: size * 0.74, height: size * 0.6 }}
+          size={{ width: size * 0.74, height: size * 0.6 }}
         />
       </Animated.View>
     </View>

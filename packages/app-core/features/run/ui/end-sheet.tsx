@@ -5,10 +5,10 @@ import { Text } from '../../../components/text';
 import type { EndQuestion } from '../hooks/use-end-question';
 
 export function EndSheet({ question }: { question: EndQuestion }) {
-  const { isOpen, elapsedMs, score, discard, goOn } = question;
+  const { isOpen, elapsedMs, score, discard, goOn, dismiss } = question;
   const hasBegun = elapsedMs > 0;
   return (
-    <Sheet title="End this workout?" visible={isOpen} onClose={goOn}>
+    <Sheet title="End this workout?" visible={isOpen} onClose={dismiss}>
       <Text tone="muted">
         {hasBegun
           ? `You tapped End at ${formatDuration(Math.floor(elapsedMs / 1000))}. A score is taken from that moment.`

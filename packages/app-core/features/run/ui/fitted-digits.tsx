@@ -9,11 +9,17 @@ const EM = { digit: 0.66, colon: 0.33, height: 0.86, line: 1.22 };
 const widthInEm = (text: string) =>
   [...text].reduce((width, glyph) => width + (glyph === ':' ? EM.colon : EM.digit), 0);
 
-type Props = ViewProps & { text: string; spoken: string; tone: Tone };
+export type DigitsBox = Omit<ViewProps, 'style'> & {
+  /** Give it where it is known: a box that has to be measured is right only from its second frame. */
+  size?: { width: number; height: number };
+};
+
+type Props = DigitsBox & { text: string; spoken: string; tone: Tone };
 
 /** A time as large as its box allows. The caller sizes the box. */
-export function FittedDigits({ text, spoken, tone, className, ...rest }: Props) {
-  const [box, setBox] = useState({ width: 160, height: 48 });
+export function FittedDigits({ text, spoken, tone, size, ...rest }: Props) {
+  const [measured, setMeasured] = useState({ width: 160, height: 48 });
+  const box = size ?? measured;
   const fontSize = Math.floor(Math.min(box.width / widthInEm(text), box.height / EM.height));
   const lineHeight = Math.ceil(fontSize * EM.line);
 
@@ -23,8 +29,10 @@ export function FittedDigits({ text, spoken, tone, className, ...rest }: Props) 
       role="timer"
       aria-label={spoken}
       pointerEvents="none"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}
-      className={className}
+      onLayout={
+        size ? undefined : ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout)
+      }
+      style={size}
       {...rest}
     >
       {/* Out of the flow and at its full line height: a tighter line crops the glyphs on iOS. */}

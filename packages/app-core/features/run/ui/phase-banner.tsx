@@ -14,7 +14,6 @@ export function PhaseBanner({ face, fontSize = 28, className }: Props) {
     <View
       accessible
       role="status"
-      aria-live="polite"
       className={`flex-row flex-wrap content-center items-center gap-x-3 rounded-2xl px-4 ${face.blockLabel ? 'justify-between' : 'justify-center'} ${className ?? ''}`}
       style={{ backgroundColor: useColors()[fill], paddingVertical: fontSize / 4 }}
     >

@@ -1,5 +1,6 @@
-import { Text } from '../../../components/text';
 import type { ClockFace } from '@workout-timer/clock';
+import { Text } from '../../../components/text';
+import { progressText } from '../domain/clock-text';
 
 /** Where the athlete stands: "3 rounds + 4 reps", "Interval 2 of 8 · 19 reps". */
 export function ProgressLine({ face, fontSize }: { face: ClockFace; fontSize: number }) {
@@ -7,12 +8,12 @@ export function ProgressLine({ face, fontSize }: { face: ClockFace; fontSize: nu
     <Text
       variant="display"
       tabular
-      aria-live="polite"
+      role="status"
       maxFontSizeMultiplier={1.2}
       className="text-center"
       style={{ fontSize }}
     >
-      {face.repsLabel === undefined ? face.progress : `${face.progress} · ${face.repsLabel}`}
+      {progressText(face)}
     </Text>
   );
 }

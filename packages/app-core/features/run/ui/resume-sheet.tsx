@@ -6,6 +6,7 @@ import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
 import { useActiveRun } from '../hooks/use-active-run';
 import { useClockFace } from '../hooks/use-clock';
+import { useRunStore } from '../hooks/use-run-store';
 
 /** Offers a run that was found in storage. It must be answered, so that no result is forgotten. */
 export function ResumeSheet({ onOpenClock }: { onOpenClock: () => void }) {
@@ -24,7 +25,7 @@ export function ResumeSheet({ onOpenClock }: { onOpenClock: () => void }) {
 type Props = { checkpoint: RunCheckpoint; hasEnded: boolean; onOpenClock: () => void };
 
 function Choices({ checkpoint: { run, atMs }, hasEnded, onOpenClock }: Props) {
-  const { resume, endRecovered, clear } = useActiveRun();
+  const { resume, endRecovered, clear } = useRunStore();
   const [isDiscarding, setDiscarding] = useState(false);
   const title = planTitle(run.plan);
   const { elapsedMs } = readClock(run, atMs);

@@ -1,47 +1,44 @@
-import { describeItem } from '@workout-timer/catalog';
 import type { ClockFace } from '@workout-timer/clock';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/text';
-import { unbroken } from '../../plan/domain/unbroken';
-import { nextText } from '../domain/clock-text';
 import { useProfile } from '../../records/hooks/use-profile';
+import { workLines } from '../domain/clock-text';
+import { sizeOfLine, WORK_EM, workFontSize, type Box } from '../domain/work-size';
 
 type Props = {
   face: ClockFace;
-  fontSize?: number;
   /** Side by side, where height is short. */
   inline?: boolean;
-};
+} & ({ fontSize: number } | { fitTo: Box });
 
-/** This round's movements and amounts, and what comes next. */
-export function WorkList({ face, fontSize = 22, inline }: Props) {
-  const options = useProfile();
-  const next = nextText(face, options);
-  const small = { fontSize: fontSize * 0.75 };
+/** This round's movements and amounts, and what comes next: in a given size, or filling a box. */
+export function WorkList({ face, inline, ...size }: Props) {
+  const lines = workLines(face, useProfile());
+  const { fontScale } = useWindowDimensions();
+  const fontSize =
+    'fontSize' in size
+      ? size.fontSize
+      : workFontSize(
+          lines,
+          { width: size.fitTo.width / fontScale, height: size.fitTo.height / fontScale },
+          inline,
+        );
   return (
     <View
-      className={`items-center justify-center ${inline ? 'flex-row flex-wrap gap-x-6' : 'gap-1'}`}
+      className={`items-center justify-center ${inline ? 'flex-row flex-wrap' : ''}`}
+      style={inline ? { columnGap: fontSize * WORK_EM.sideGap } : { gap: fontSize * WORK_EM.gap }}
     >
-      {face.upNext !== undefined && (
-        <Text variant="display" tone="muted" className="text-center" style={small}>
-          {face.upNext}
-        </Text>
-      )}
-      {face.items.map((item, index) => (
-        <Text key={index} variant="display" className="text-center" style={{ fontSize }}>
-          {unbroken(describeItem(item, options))}
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          variant="display"
+          tone={line.isNote ? 'muted' : 'ink'}
+          className="text-center"
+          style={{ fontSize: sizeOfLine(line, fontSize) }}
+        >
+          {line.text}
         </Text>
       ))}
-      {next !== undefined && (
-        <Text
-          variant="display"
-          tone="muted"
-          className={`text-center ${inline ? '' : 'pt-2'}`}
-          style={small}
-        >
-          {next}
-        </Text>
-      )}
     </View>
   );
 }

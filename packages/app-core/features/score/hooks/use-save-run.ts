@@ -3,7 +3,7 @@ import type { LogEntry, RunCheckpoint } from '@workout-timer/catalog';
 import { attempt } from '../../../lib/attempt';
 import { useSaveEntry } from '../../records/hooks/use-log';
 import { useProfile } from '../../records/hooks/use-profile';
-import { useActiveRun } from '../../run/hooks/use-active-run';
+import { useRunStore } from '../../run/hooks/use-run-store';
 import { scoreDraft } from '../data/score-draft';
 import { entryOfRun, type Recorder } from '../domain/entry-of-run';
 import { useKeptTyping } from './use-kept-typing';
@@ -16,15 +16,16 @@ type Options = Recorder & { onSaved: (entry: LogEntry) => void; onDiscarded: () 
  * just before either callback, so keep the caller mounted until then.
  */
 export function useSaveRun(checkpoint: RunCheckpoint, options: Options) {
-  const { onSaved, onDiscarded, ...recorder } = options;
-  const score = useScoreForm(entryOfRun(checkpoint, useProfile().weightUnit, recorder));
+  const { onSaved, onDiscarded, device, avgHR } = options;
+  const { weightUnit } = useProfile();
+  const score = useScoreForm(entryOfRun(checkpoint, weightUnit, { device, avgHR }));
   useKeptTyping(score);
   const saveEntry = useSaveEntry();
-  const active = useActiveRun();
+  const store = useRunStore();
 
   async function forgetRun() {
     // Another browser tab may have saved this run already and started the next.
-    if (active.checkpoint?.entryId === checkpoint.entryId) await active.clear();
+    if (store.getStatus().checkpoint?.entryId === checkpoint.entryId) await store.clear();
     void attempt(scoreDraft.remove);
   }
 
@@ -32,7 +33,7 @@ export function useSaveRun(checkpoint: RunCheckpoint, options: Options) {
     // In this order a kill at any point leaves the run, the entry or both, which share one id.
     async mutationFn(entry: LogEntry) {
       await saveEntry.mutateAsync(entry);
-      await forgetRun();
+      void forgetRun();
     },
     onSuccess: (_, entry) => onSaved(entry),
   });

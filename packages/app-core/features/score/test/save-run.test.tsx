@@ -7,6 +7,7 @@ import { Button } from '../../../components/button';
 import { Text } from '../../../components/text';
 import { logRepository } from '../../records/data/log-repository';
 import { checkpointDocument } from '../../run/data/checkpoint-document';
+import { createRunStore } from '../../run/data/run-store';
 import { scoreDraft } from '../data/score-draft';
 import { useSaveRun } from '../hooks/use-save-run';
 import { ScoreFields } from '../ui/score-fields';
@@ -99,6 +100,24 @@ test('a failed save says why, and keeps the form and the run for another try', a
   await press('Save');
   await untilSaved();
   expect(await logRepository.readAll()).toMatchObject([{ notes: 'Grip went' }]);
+});
+
+test('a saved run whose checkpoint outlived it is not offered again', async () => {
+  async function runAtLaunch() {
+    const { getStatus } = createRunStore();
+    await waitFor(() => expect(getStatus().loaded).toBe(true));
+    return getStatus().checkpoint;
+  }
+  expect(await runAtLaunch()).toEqual(checkpoint);
+
+  await open();
+  jest.spyOn(checkpointDocument, 'update').mockRejectedValueOnce(new Error('disk full'));
+  await press('Save');
+  await untilSaved();
+  expect(await checkpointDocument.read()).toEqual(checkpoint);
+
+  expect(await runAtLaunch()).toBeNull();
+  expect(await checkpointDocument.read()).toBeNull();
 });
 
 test('what was typed, right or wrong, is back after a kill, and gone after a discard', async () => {

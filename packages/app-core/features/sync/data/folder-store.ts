@@ -20,14 +20,16 @@ export const folderStore = (folder: Folder): SyncStore => ({
   async pull(since) {
     const seen = new Set(since);
     const batches: unknown[][] = [];
+    const unread: string[] = [];
     for (const name of await folder.list()) {
       if (seen.has(name)) continue;
       // A file that is listed before it has arrived must not hold up the others.
       const batch = await folder.read(name).then(unpackBatch, () => undefined);
-      if (!batch) continue;
-      batches.push(batch);
-      seen.add(name);
+      if (batch) {
+        batches.push(batch);
+        seen.add(name);
+      } else unread.push(name);
     }
-    return { records: batches.flat(), cursor: [...seen] };
+    return { records: batches.flat(), cursor: [...seen], unread };
   },
 });

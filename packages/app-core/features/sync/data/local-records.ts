@@ -7,6 +7,7 @@ import { savedPlanRepository } from '../../records/data/saved-plan-repository';
 import { changeRecords, readRecords } from '../../records/data/storage';
 import { logQuery } from '../../records/hooks/use-log';
 import { savedPlansQuery } from '../../records/hooks/use-saved-plans';
+import { eachInSlices } from '../domain/each-in-slices';
 import { syncRecordSchema, type SyncRecord } from '../domain/sync-record';
 
 const SET_ASIDE_KEY = 'sync/set-aside';
@@ -53,11 +54,11 @@ async function setAside(records: readonly unknown[]) {
 export async function mergeIncoming(incoming: readonly unknown[]): Promise<SyncRecord[]> {
   const valid: SyncRecord[] = [];
   const invalid: unknown[] = [];
-  for (const record of incoming) {
+  await eachInSlices(incoming, (record) => {
     const result = v.safeParse(syncRecordSchema, record, { abortEarly: true });
     if (result.success) valid.push(result.output);
     else invalid.push(record);
-  }
+  });
   for (const { kind, value } of valid) if (kind === 'profile') await profileRepository.merge(value);
   await savedPlanRepository.merge(
     valid.flatMap(({ kind, value }) => (kind === 'plan' ? value : [])),

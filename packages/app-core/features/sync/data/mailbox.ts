@@ -14,7 +14,8 @@ const PROFILE_KEY = 'profile';
 
 async function post(key: string, text: string) {
   // Also makes the library count the space afresh, since the other side may have freed some.
-  if (!(await CloudKVStorage.sync())) throw new SyncRefusal('Sign in to iCloud in Settings.');
+  // It succeeds with no account too: the system then keeps what is posted until a sign-in.
+  if (!(await CloudKVStorage.sync())) throw new SyncRefusal('This app cannot use iCloud.');
   try {
     await CloudKVStorage.setItem(key, text);
   } catch (error) {

@@ -18,7 +18,7 @@ const isNamed = (error: unknown, ...names: string[]) =>
 
 async function inFolder<T>(job: (directory: FileSystemDirectoryHandle) => Promise<T>): Promise<T> {
   const directory = await get<FileSystemDirectoryHandle>('folder', handles);
-  if (!directory) throw new SyncRefusal(FOLDER_LOST);
+  if (!directory) throw new SyncRefusal('Choose the folder that your devices share.');
   try {
     return await job(directory);
   } catch (error) {

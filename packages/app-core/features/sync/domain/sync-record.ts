@@ -16,7 +16,12 @@ export const keyOf = ({ kind, value }: SyncRecord) => `${kind}:${value.id}`;
 export function versionOf({ kind, value }: SyncRecord): string {
   const stamps =
     kind === 'profile'
-      ? [value.createdAt, value.updatedAt, value.todayUpdatedAt]
+      ? [
+          value.createdAt,
+          value.updatedAt,
+          value.todayUpdatedAt,
+          ...Object.values(value.editedAt ?? {}),
+        ]
       : [value.updatedAt];
   return stamps.map((stamp) => (stamp ? Date.parse(stamp).toString(36) : '')).join('.');
 }

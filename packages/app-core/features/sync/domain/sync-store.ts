@@ -1,12 +1,15 @@
 import type { SyncRecord } from './sync-record';
 
 /** The names of the batches already read. A time would miss the files that arrive late. */
-export type Cursor = readonly string[];
+type Cursor = readonly string[];
 
 /** Where devices leave records for each other. Either call may reject, and is then tried again. */
 export type SyncStore = {
-  /** What was pushed beyond `since`, as found: the caller checks each record. */
-  pull(since: Cursor): Promise<{ records: unknown[]; cursor: Cursor }>;
+  /**
+   * What was pushed beyond `since`, as found: the caller checks each record. `unread` names the
+   * batches that could not be read this time.
+   */
+  pull(since: Cursor): Promise<{ records: unknown[]; cursor: Cursor; unread?: string[] }>;
   push(records: readonly SyncRecord[]): Promise<void>;
 };
 

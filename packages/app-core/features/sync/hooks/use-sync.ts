@@ -11,15 +11,17 @@ const SETTLE_MS = 1_000;
 
 const syncKey = ['sync'];
 
-type Outcome = { refusal?: string };
+/** A file is `stuck` once two pulls in a row could not read it: one is usual for a new file. */
+type Outcome = { refusal?: string; unread?: string[]; stuck?: string[] };
 
 const syncQuery = (store: SyncStore) =>
   queryOptions({
     queryKey: syncKey,
     async queryFn({ client }): Promise<Outcome> {
       try {
-        await syncOnce(store, client);
-        return {};
+        const unread = await syncOnce(store, client);
+        const unreadBefore = new Set(client.getQueryData<Outcome>(syncKey)?.unread);
+        return { unread, stuck: unread.filter((name) => unreadBefore.has(name)) };
       } catch (error) {
         if (error instanceof SyncRefusal) return { refusal: error.message };
         throw error;
@@ -62,7 +64,9 @@ export function useSync(store: SyncStore, { enabled, pollMs }: Options): void {
 }
 
 export type SyncStatus =
-  { state: 'starting' | 'synced' | 'retrying' } | { state: 'paused'; reason: string };
+  | { state: 'starting' | 'retrying' }
+  | { state: 'synced'; stuckFiles: number }
+  | { state: 'paused'; reason: string };
 
 export function useSyncStatus(): SyncStatus {
   const client = useQueryClient();
@@ -72,6 +76,8 @@ export function useSyncStatus(): SyncStatus {
   );
   if (attempt?.fetchFailureCount) return { state: 'retrying' };
   if (!attempt?.data) return { state: 'starting' };
-  const { refusal } = attempt.data;
-  return refusal === undefined ? { state: 'synced' } : { state: 'paused', reason: refusal };
+  const { refusal, stuck = [] } = attempt.data;
+  return refusal === undefined
+    ? { state: 'synced', stuckFiles: stuck.length }
+    : { state: 'paused', reason: refusal };
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLog } from '../../records/hooks/use-log';
-import { isQueued } from '../data/ledger';
 import { ledgerQuery } from '../data/sync-engine';
+import { isQueued } from '../domain/ledger';
 
 /** How many of this device's results have yet to reach the store. Undefined while loading. */
 export function useUnsentResults(): number | undefined {

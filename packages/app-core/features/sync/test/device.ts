@@ -48,6 +48,7 @@ export function createDevice() {
 
   const device = {
     ...launch(),
+    disk,
     restart: () => Object.assign(device, launch()),
     killAfterWrites: (count) => (writesLeft = count),
     entries: async () => (await device.log.readAll()).sort((a, b) => a.id.localeCompare(b.id)),

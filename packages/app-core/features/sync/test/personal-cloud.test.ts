@@ -48,7 +48,7 @@ function icloudSuite() {
       },
     },
     CloudStorageKVStore: {
-      kvSync: async () => true,
+      kvSync: async () => !cloud.lacksEntitlement,
       kvGetItem: async (key) => cloud.values.get(key) ?? null,
       kvSetItem: async (key, value) => void cloud.values.set(key, value),
       kvRemoveItem: async (key) => void cloud.values.delete(key),
@@ -96,6 +96,12 @@ function icloudSuite() {
     cloud.isBroken = false;
     expect((await phone.pull(cursor)).records).toEqual([entry]);
     expect([...cloud.values.keys()]).toEqual(['profile']);
+  });
+
+  test('a mailbox that will not synchronise is not blamed on the account', async () => {
+    const { store, refusalOf } = open({ isTV: true });
+    cloud.lacksEntitlement = true;
+    expect(await refusalOf(store.push([entry]))).toBe('This app cannot use iCloud.');
   });
 
   test('a full mailbox is a refusal until the iPhone has emptied it', async () => {

@@ -64,7 +64,7 @@ test('foreign files are read once; half-written and newer files are read again',
   folder.files.set('foreign.json', '{"records":[1]}');
   folder.files.set('half.json', whole.slice(0, 100));
   folder.files.set('newer.json', '{"format":"workout-timer-sync","version":2}');
-  await phone.syncFolder(folder);
+  expect(await phone.syncFolder(folder)).toEqual(['half.json', 'newer.json']);
   expect(await idsOn(phone)).toEqual([]);
 
   folder.files.set('half.json', whole);

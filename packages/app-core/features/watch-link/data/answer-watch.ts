@@ -7,7 +7,8 @@ const resultSchema = v.object({ kind: v.literal('entry') });
 
 type Phone = {
   readEntitlement: () => Promise<Entitlement | null>;
-  onResult: (entry: LogEntry) => void;
+  /** If it rejects, the watch sends the result again. */
+  onResult: (entry: LogEntry) => Promise<void>;
 };
 
 /** The phone's side. It takes results after a lapse too: they were earned, and exist nowhere else. */
@@ -18,7 +19,7 @@ export function answerWatch(link: Link, { readEntitlement, onResult }: Phone): (
       const [stored] = await mergeIncoming([request.record]);
       // It was set aside. With no reply the watch keeps it, for a version that can read it.
       if (!stored) return;
-      if (stored.kind === 'entry') onResult(stored.value);
+      if (stored.kind === 'entry') await onResult(stored.value);
     }
     const reply: Reply = {
       replyTo: request.id,

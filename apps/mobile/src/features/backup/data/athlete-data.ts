@@ -4,8 +4,8 @@ import { profileRepository } from '@workout-timer/app-core/features/records/data
 import { savedPlanRepository } from '@workout-timer/app-core/features/records/data/saved-plan-repository';
 import { logQuery } from '@workout-timer/app-core/features/records/hooks/use-log';
 import { checkpointDocument } from '@workout-timer/app-core/features/run/data/checkpoint-document';
+import type { OnProgress } from '@workout-timer/app-core/lib/run-job';
 import type { AthleteData } from '@workout-timer/logbook';
-import type { OnProgress } from '../domain/run-job';
 
 /** The log comes from the cache that the screens share, since it is the one long read. */
 export async function readAthleteData(client: QueryClient): Promise<AthleteData> {

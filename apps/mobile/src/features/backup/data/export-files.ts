@@ -2,9 +2,9 @@ import { startFile } from '@/src/lib/share-file';
 import type { QueryClient } from '@tanstack/react-query';
 import { entitlementDocument } from '@workout-timer/app-core/features/billing/data/entitlement-document';
 import { unreadableReport } from '@workout-timer/app-core/features/records/data/unreadable-report';
+import { runJob, type OnProgress } from '@workout-timer/app-core/lib/run-job';
 import type { WeightUnit } from '@workout-timer/catalog';
 import { dayOf, writeBackup, writeCsv } from '@workout-timer/logbook';
-import { runJob, type OnProgress } from '../domain/run-job';
 import { readAthleteData } from './athlete-data';
 
 type ExportOptions = { client: QueryClient; weightUnit: WeightUnit; onProgress: OnProgress };

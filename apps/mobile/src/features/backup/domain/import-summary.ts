@@ -1,11 +1,20 @@
 import { countOf } from '@workout-timer/catalog';
-import type { ImportPlan, Tally } from '@workout-timer/logbook';
+import type { ImportPlan, ProfilePart, Tally } from '@workout-timer/logbook';
 
-const profileLines = {
-  replaced: ["Use the backup's kit, level and settings"],
-  todayOnly: ["Use the backup's plan on Today"],
-  kept: [],
+const partNames: Partial<Record<ProfilePart, string>> = {
+  level: 'level',
+  equipment: 'kit',
+  skills: 'skills',
+  weightUnit: 'units',
+  today: 'plan on Today',
 };
+
+function profileLines(parts: readonly ProfilePart[]): string[] {
+  const named = parts.flatMap((part) => partNames[part] ?? []);
+  const names = named.length < parts.length ? [...named, 'settings'] : named;
+  const list = names.join(', ').replace(/, ([^,]+)$/, ' and $1');
+  return list ? [`Use the backup's ${list}`] : [];
+}
 
 function tallyLines({ added, updated, removed }: Tally, noun: string): string[] {
   return [
@@ -20,7 +29,7 @@ export function importSummary(plan: ImportPlan): string[] {
   const lines = [
     ...tallyLines(plan.entries, 'workout'),
     ...tallyLines(plan.savedPlans, 'saved plan'),
-    ...profileLines[plan.profile],
+    ...profileLines(plan.profile),
     ...(plan.changes.unfinishedRun ? ['Restore an unfinished workout'] : []),
   ];
   return lines.length > 0 ? lines : ['Note what was deleted, so that it stays deleted'];

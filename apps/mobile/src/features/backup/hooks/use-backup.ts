@@ -2,6 +2,7 @@ import { pickFile } from '@/src/lib/pick-file';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { StorageError } from '@workout-timer/app-core/features/records/domain/storage-error';
 import { useProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
+import { runJob } from '@workout-timer/app-core/lib/run-job';
 import {
   BackupError,
   changesAnything,
@@ -9,11 +10,11 @@ import {
   planImport,
   type ImportPlan,
 } from '@workout-timer/logbook';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { mergeAthleteData, readAthleteData } from '../data/athlete-data';
 import { csvFile, jsonFile } from '../data/export-files';
+import { readPieces } from '../data/read-pieces';
 import { skippedText } from '../domain/import-summary';
-import { runJob } from '../domain/run-job';
 
 const steps = {
   export: {
@@ -70,9 +71,9 @@ export function useBackup() {
       const file = await pickFile();
       if (!file) return undefined;
       checkBackupSize(file.size);
-      const job = planImport(await file.text(), await readAthleteData(client));
+      const job = planImport(await readPieces(file), await readAthleteData(client));
       const plan = await runJob(job, onProgress);
-      if (changesAnything(plan)) return void setPreview(plan);
+      if (changesAnything(plan)) return void startTransition(() => setPreview(plan));
       const skipped = plan.unreadableCount > 0 ? ` ${skippedText(plan)}` : '';
       return `This backup has nothing new for this device.${skipped}`;
     });

@@ -1,12 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppProviders } from '@workout-timer/app-core/components/app-providers';
 import { logRepository } from '@workout-timer/app-core/features/records/data/log-repository';
+import { profileRepository } from '@workout-timer/app-core/features/records/data/profile-repository';
 import { disk } from '@workout-timer/app-core/features/records/test/disk';
 import { parse } from 'csv-parse/sync';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { sampleLog } from '../../../../../../test/sample-log';
+import { sampleLog, sampleProfile } from '../../../../../../test/sample-log';
 import { press } from '../../../../test/render-app';
 import { BackupSection } from '../ui/backup-section';
 import { exportJson } from './device';
@@ -62,7 +63,7 @@ test('JSON goes to the share sheet, with progress shown and the other actions he
 });
 
 test('a file that cannot be written is not shared, and the failure is shown', async () => {
-  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+  jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
     throw new Error('No space left on device');
   });
   show();
@@ -92,6 +93,17 @@ describe('import on a new phone', () => {
 
     await pick(backup);
     await shown('status', /nothing new/);
+  });
+
+  test('keeps a kit that was changed here, and brings back the rest of the profile', async () => {
+    await profileRepository.create({ weightUnit: 'kg' });
+    await profileRepository.edit({ equipment: ['rower'] });
+    const settings = { level: 'advanced', weightUnit: 'lb', audioOn: false };
+    await pick(JSON.stringify({ ...JSON.parse(backup), profile: sampleProfile(settings) }));
+    await screen.findByText("Use the backup's level, units and settings");
+    await press('Import');
+    await shown('status', 'Backup imported.');
+    expect(await profileRepository.read()).toMatchObject({ ...settings, equipment: ['rower'] });
   });
 
   test('names what it must leave out', async () => {

@@ -39,7 +39,7 @@ export async function exportJson() {
 }
 
 export async function importJson(text) {
-  const plan = finish(planImport(text, await readAthleteData(relaunched())));
+  const plan = finish(planImport([text], await readAthleteData(relaunched())));
   await store(plan.changes);
   return plan;
 }

@@ -21,8 +21,8 @@ export function useClockNavigation(face: ClockFace | undefined, question: EndQue
     if (!hasEnded) hasOpenedScore.current = false;
     if (!isFocused && hasEnded) hasOpenedScore.current = true;
     if (!hasEnded || hasOpenedScore.current || question.isOpen) return;
-    const delayMs = state === 'finished' ? FINISH_SHOWN_MS : 0;
-    const timer = setTimeout(() => navigation.navigate('Score'), delayMs);
+    if (state !== 'finished') return navigation.navigate('Score');
+    const timer = setTimeout(() => navigation.navigate('Score'), FINISH_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [hasEnded, isFocused, navigation, question.isOpen, state]);
 

@@ -3,7 +3,7 @@ import * as text from '@workout-timer/app-core/components/text';
 import { profileRepository } from '@workout-timer/app-core/features/records/data/profile-repository';
 import { checkpointDocument } from '@workout-timer/app-core/features/run/data/checkpoint-document';
 import { benchmarkById } from '@workout-timer/catalog';
-import { AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { press, renderApp } from '@/test/render-app';
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -65,6 +65,32 @@ test('a failed checkpoint is shown, stops nothing, and is made up for', async ()
   await pass(5000);
   expect(screen.queryByText(/cannot be backed up/)).toBeNull();
   expect(await storedTaps()).toEqual(['round']);
+});
+
+test('a screen reader is told of each change of phase and each tap, and of no tick', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  for (const name of ['+1 Round', 'Pause', 'Resume']) {
+    await press(name);
+    await pass(2000);
+  }
+  await pass(1_200_000);
+  expect(announce.mock.calls.flat()).toEqual([
+    'Work, 1 round + 0 reps',
+    'Paused',
+    'Work, 1 round + 0 reps',
+    'Finished',
+  ]);
+});
+
+test('the second half of a double tap on End does not close its question', async () => {
+  await press('End');
+  await pass(200);
+  await press('Close');
+  await pass(1000);
+  expect(screen.getByText('End this workout?')).toBeOnTheScreen();
+  await press('Close');
+  await pass(1000);
+  expect(screen.queryByText('End this workout?')).toBeNull();
 });
 
 test('Back only asks, and a score is taken from the moment of asking', async () => {

@@ -28,7 +28,7 @@ export function ClockHeader({
         role="heading"
         aria-level={1}
         numberOfLines={1}
-        className={children ? 'max-w-[25%] px-1' : 'flex-1 px-1'}
+        className={children ? 'max-w-[35%] px-1' : 'flex-1 px-1'}
       >
         {title}
       </Text>

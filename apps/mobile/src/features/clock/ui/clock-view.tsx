@@ -39,9 +39,8 @@ export function ClockView({ plan, face, onEnd }: Props) {
   };
 
   function content() {
-    const props = { face, header, width };
-    if (face.phase.kind === 'countIn' && !isOver(face))
-      return <CountIn {...props} height={height} />;
+    const props = { face, header, width, height };
+    if (face.phase.kind === 'countIn' && !isOver(face)) return <CountIn {...props} />;
     if (hinge)
       return <TabletopClock {...props} hinge={{ ...hinge, top: hinge.top - padding.paddingTop }} />;
     if (layout === 'book') return <BookClock {...props} plan={plan} />;

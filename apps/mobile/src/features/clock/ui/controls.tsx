@@ -7,11 +7,10 @@ type Props = {
   face: ClockFace;
   /** One row, where height is short. */
   inline?: boolean;
-  /** Gives the controls their height. */
-  className: string;
+  height: number;
 };
 
-export function Controls({ face, inline, className }: Props) {
+export function Controls({ face, inline, height }: Props) {
   const { main, finish, others } = controlsOf(face);
   const small = others.map((control, slot) => <ControlButton key={slot} control={control} />);
   const large = (
@@ -23,16 +22,16 @@ export function Controls({ face, inline, className }: Props) {
 
   if (inline) {
     return (
-      <View className={`flex-row gap-2 ${className}`}>
+      <View className="flex-row gap-2" style={{ height }}>
         {small}
         {large}
       </View>
     );
   }
   return (
-    <View className={`justify-end gap-2 ${className}`}>
-      {small.length > 0 && <View className="h-[36%] flex-row gap-2">{small}</View>}
-      <View className="h-[60%] flex-row gap-2">{large}</View>
+    <View className="gap-2" style={{ height }}>
+      {small.length > 0 && <View className="h-[36%] min-h-12 flex-row gap-2">{small}</View>}
+      <View className="flex-1 flex-row gap-2">{large}</View>
     </View>
   );
 }

@@ -11,10 +11,14 @@ import { RunNotices } from '@workout-timer/app-core/features/run/ui/run-notices'
 
 type Props = { face: ClockFace; header: HeaderProps; width: number; height: number };
 
+/** The header, the word and Pause. */
+const AROUND_WORK_PT = 210;
+
 /** The whole screen counts down to the start, and shows what to get ready for. */
 export function CountIn({ face, header, width, height }: Props) {
   const { word, digits } = phaseLooks[face.state];
-  const isWide = width > height;
+  // A cover screen is nearly square, and has no room for the work list under the dial.
+  const isWide = width > height * 0.9;
   const size = isWide ? Math.min(width / 2, height - 72) : Math.min(width, height * 0.44);
   return (
     <View className="flex-1 gap-2">
@@ -36,7 +40,13 @@ export function CountIn({ face, header, width, height }: Props) {
             >
               {word}
             </Text>
-            <WorkList face={face} fontSize={size < 240 ? 16 : 20} />
+            <WorkList
+              face={face}
+              fitTo={{
+                width: isWide ? width / 2 : width,
+                height: height - AROUND_WORK_PT - (isWide ? 0 : size),
+              }}
+            />
           </ScrollView>
           <RunNotices />
           <View className="h-20 flex-row">

@@ -27,8 +27,11 @@ export const activityCredit: ActivityCredit | undefined = {
 
   async changeConsent() {
     if (!(await isInstalled())) throw new Error('Install or update Health Connect first.');
-    if (await isAllowed()) openHealthConnectSettings();
-    else await requestPermission([permission]);
+    if (await isAllowed()) return openHealthConnectSettings();
+    await requestPermission([permission]);
+    // After two refusals Android no longer asks, and the switch would seem dead.
+    if (!(await isAllowed()))
+      throw new Error("Not allowed. You can allow it in Health Connect's app permissions.");
   },
 
   async credit({ id, planSnapshot, completedAt, durationSec }) {

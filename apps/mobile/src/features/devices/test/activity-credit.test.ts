@@ -29,3 +29,8 @@ test('nothing is written without consent, or without Health Connect', async () =
   await activityCredit.credit(entry);
   expect(insertRecords).not.toHaveBeenCalled();
 });
+
+test('a request that Android refuses without asking says where to allow it', async () => {
+  getGrantedPermissions.mockResolvedValue([]);
+  await expect(activityCredit.changeConsent()).rejects.toThrow("Health Connect's app permissions");
+});

@@ -6,24 +6,31 @@ import { useSync } from '@workout-timer/app-core/features/sync/hooks/use-sync';
 import { answerWatch } from '@workout-timer/app-core/features/watch-link/data/answer-watch';
 import { link } from '@workout-timer/app-core/features/watch-link/data/link';
 import { attempt } from '@workout-timer/app-core/lib/attempt';
+import type { LogEntry } from '@workout-timer/catalog';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { activityCredit } from '../data/activity-credit';
+import { oweCredit, payOwedCredits } from '../data/owed-credits';
 
 const POLL_MS = 30_000;
 
-/** Syncs and answers the watch. It draws nothing, and reads nothing before the first screen is up. */
+const payCredits = () => void attempt(() => activityCredit && payOwedCredits(activityCredit));
+
+async function onResult(entry: LogEntry) {
+  if (activityCredit) await oweCredit(entry).then(payCredits);
+}
+
+/** Syncs, answers the watch and credits its workouts. It draws nothing. */
 export function OtherDevices() {
   const { syncOn } = useProfile();
   const isUnlocked = useIsUnlocked('sync');
   useSync(personalCloud.store, { enabled: syncOn && isUnlocked, pollMs: POLL_MS });
 
-  useEffect(
-    () =>
-      answerWatch(link, {
-        readEntitlement: entitlementDocument.read,
-        onResult: (entry) => void attempt(() => activityCredit?.credit(entry)),
-      }),
-    [],
-  );
+  useEffect(() => answerWatch(link, { readEntitlement: entitlementDocument.read, onResult }), []);
+  useEffect(() => {
+    payCredits();
+    const appState = AppState.addEventListener('change', payCredits);
+    return () => appState.remove();
+  }, []);
   return null;
 }

@@ -4,15 +4,13 @@ import { Loading } from '@workout-timer/app-core/components/loading';
 import { Notice } from '@workout-timer/app-core/components/notice';
 import { Text } from '@workout-timer/app-core/components/text';
 import { useIsUnlocked } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
-import { useLog } from '@workout-timer/app-core/features/records/hooks/use-log';
+import { useLoadTrend } from '@workout-timer/app-core/features/records/hooks/use-log';
 import { useProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { formatLoad, movementById } from '@workout-timer/catalog';
-import { loadTrend } from '@workout-timer/logbook';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Stat } from '../../log/ui/stat';
 import { LoadChart } from './load-chart';
@@ -49,13 +47,12 @@ export function JournalCard({ movementId }: Props) {
 }
 
 function Journal({ movementId }: Props) {
-  const { data: entries, error } = useLog();
+  const { data: points, error } = useLoadTrend(movementId);
   const { weightUnit } = useProfile();
-  const points = useMemo(() => loadTrend(entries ?? [], movementId), [entries, movementId]);
-  const latest = points.at(-1);
 
   if (error) return <Notice kind="error" message={error.message} />;
-  if (!entries) return <Loading label="Loading your loads" />;
+  if (!points) return <Loading label="Loading your loads" />;
+  const latest = points.at(-1);
   if (!latest) return <Text tone="muted">No loads yet. Score a workout with this movement.</Text>;
 
   const bestKg = points.reduce((best, { loadKg }) => Math.max(best, loadKg), 0);

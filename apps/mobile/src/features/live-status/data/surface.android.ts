@@ -1,3 +1,4 @@
+import { cueSoundMs } from '@workout-timer/clock';
 import { AppState } from 'react-native';
 import notifee, {
   AndroidCategory,
@@ -9,6 +10,8 @@ import { withFallback } from '../domain/with-fallback';
 import { askToNotify, CHANNEL_ID, createChannel, plainNotification } from './notifications';
 
 const NOTIFICATION_ID = 'workout-clock';
+/** The finish cue, and a Bluetooth speaker's delay. */
+const RING_OUT_MS = cueSoundMs('finish') + 500;
 
 let serviceRunning = false;
 let endServiceTask: (() => void) | undefined;
@@ -57,6 +60,10 @@ const chronometer: LiveSurface = {
   },
   async clear() {
     if (serviceRunning) {
+      // Android 17 silences an app that is out of view once its service has stopped.
+      if (AppState.currentState !== 'active') {
+        await new Promise((resolve) => setTimeout(resolve, RING_OUT_MS));
+      }
       serviceRunning = false;
       endServiceTask?.();
       await notifee.stopForegroundService();

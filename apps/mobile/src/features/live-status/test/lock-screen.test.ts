@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { pass } from '@workout-timer/app-core/features/cues/test/gym';
-import { recordTap } from '@workout-timer/clock';
+import { cueSoundMs, recordTap } from '@workout-timer/clock';
 import { amrapRun, tabataRun } from '@workout-timer/clock/test/track-runs';
 import { requestPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
@@ -94,7 +94,7 @@ test('the lock screen is not frozen: the system counts, through every phase, and
     { text: 'Work · Interval 8 of 8', endsAt: START + 235_000 },
   ]);
   expect(android.serviceRunning).toBe(Platform.OS === 'android');
-  await pass(15_000);
+  await pass(17_000);
   expect(lockScreen.ticking()).toEqual([]);
   expect(android.serviceRunning).toBe(false);
 });
@@ -170,6 +170,16 @@ if (Platform.OS === 'android') {
     comeIntoView();
     await pass(0);
     expect(android.serviceRunning).toBe(true);
+  });
+
+  test('out of view, the service outlasts the finish cue, which is silenced without it', async () => {
+    start(amrapRun(1));
+    await pass(0);
+    AppState.currentState = 'background';
+    await pass(65_000 + cueSoundMs('finish'));
+    expect(android.serviceRunning).toBe(true);
+    await pass(1000);
+    expect(android.serviceRunning).toBe(false);
   });
 
   test("the service's task stays open until the run is over", async () => {

@@ -5,12 +5,15 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { divisionOf } from '../domain/entry-text';
 
 export function EntryBadges({ entry }: { entry: LogEntry }) {
-  const showsPR = useIsUnlocked('prBadges');
   return (
     <>
       <Badge label={divisionOf(entry)} tone={entry.rx ? 'rest' : 'ink'} />
       {entry.partial && <Badge label="Ended early" tone="orange" />}
-      {entry.isPR && showsPR && <Badge label="PR" icon={Trophy} tone="gold" />}
+      {entry.isPR && <PrBadge />}
     </>
   );
+}
+
+function PrBadge() {
+  return useIsUnlocked('prBadges') && <Badge label="PR" icon={Trophy} tone="gold" />;
 }

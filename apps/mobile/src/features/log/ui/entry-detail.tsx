@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@workout-timer/app-core/components/button';
 import { Card } from '@workout-timer/app-core/components/card';
 import { ConfirmDialog } from '@workout-timer/app-core/components/confirm-dialog';
+import { Deferred } from '@workout-timer/app-core/components/deferred';
 import { IconButton } from '@workout-timer/app-core/components/icon-button';
 import { Text } from '@workout-timer/app-core/components/text';
 import { PlanBoard } from '@workout-timer/app-core/features/plan/ui/plan-board';
@@ -59,8 +60,10 @@ export function EntryDetail({ entry }: { entry: LogEntry }) {
       <Card>
         <PlanBoard plan={plan} options={{ weightUnit, loadStandard: plan.loadStandard }} />
       </Card>
-      <SplitsCard splitsSec={entry.splitsSec} />
-      <EntryFacts entry={entry} />
+      <Deferred>
+        <SplitsCard entry={entry} />
+        <EntryFacts entry={entry} />
+      </Deferred>
       <ConfirmDialog
         visible={isAsking}
         title="Delete this workout?"

@@ -19,6 +19,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }) {
       subtitle={movementsText(plan)}
       strip={formatTones[plan.format]}
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
+      className="mb-2"
     >
       <Badge label={shortDay(localDayOf(entry))} />
       <Badge label={formatScore(entry)} icon={Timer} />

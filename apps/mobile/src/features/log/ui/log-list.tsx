@@ -7,23 +7,24 @@ import { useLog } from '@workout-timer/app-core/features/records/hooks/use-log';
 import { UnreadableNotice } from '@workout-timer/app-core/features/records/ui/unreadable-notice';
 import type { LogEntry } from '@workout-timer/catalog';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { View } from 'react-native';
+import { useDeferredValue, useState } from 'react';
 import { List } from '@/src/components/list';
 import { Page } from '@/src/components/screen';
 import { EntryRow } from './entry-row';
 import { LogSummary } from './log-summary';
 
-const renderRow = ({ item }: { item: LogEntry }) => (
-  <View className="pb-2">
-    <EntryRow entry={item} />
-  </View>
-);
+/** The list places all that it holds after each change, so it is given a page at a time. */
+const PAGE = 100;
+
+const renderRow = ({ item }: { item: LogEntry }) => <EntryRow entry={item} />;
 
 export function LogList() {
   const navigation = useNavigation();
   const log = useLog();
+  // Rows are redrawn between taps, so that a save on another screen does not wait for them.
+  const entries = useDeferredValue(log.data);
+  const [listed, setListed] = useState(PAGE);
 
-  if (log.isPending) return <Loading label="Loading your log" />;
   if (log.isError) {
     return (
       <Page>
@@ -33,7 +34,8 @@ export function LogList() {
       </Page>
     );
   }
-  if (log.data.length === 0) {
+  if (!entries) return <Loading label="Loading your log" />;
+  if (entries.length === 0) {
     return (
       <Page>
         <UnreadableNotice />
@@ -52,10 +54,12 @@ export function LogList() {
   }
   return (
     <List
-      data={log.data}
+      data={entries.slice(0, listed)}
       renderItem={renderRow}
-      initialNumToRender={2}
-      ListHeaderComponent={<LogSummary entries={log.data} />}
+      onEndReached={() => listed < entries.length && setListed(listed + PAGE)}
+      onEndReachedThreshold={3}
+      ListHeaderComponent={<LogSummary entryCount={entries.length} />}
+      estimatedHeaderSize={530}
     />
   );
 }

@@ -1,19 +1,19 @@
 import { Card } from '@workout-timer/app-core/components/card';
 import { Text } from '@workout-timer/app-core/components/text';
+import { useActivity } from '@workout-timer/app-core/features/records/hooks/use-log';
 import { UnreadableNotice } from '@workout-timer/app-core/features/records/ui/unreadable-notice';
-import { countOf, type LogEntry } from '@workout-timer/catalog';
-import { currentStreak, heatmapDays, monthStats } from '@workout-timer/logbook';
+import { countOf } from '@workout-timer/catalog';
 import Flame from 'lucide-react-native/icons/flame';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../hooks/use-today';
 import { HeatmapCard } from './heatmap-card';
 import { Stat } from './stat';
 
-export const LogSummary = memo(function LogSummary({ entries }: { entries: readonly LogEntry[] }) {
-  const today = useToday();
-  const streak = currentStreak(entries, today);
-  const { workouts, minutes, rxPercent } = monthStats(entries, today);
+export function LogSummary({ entryCount }: { entryCount: number }) {
+  const activity = useActivity(useToday());
+  if (!activity) return null;
+  const { streak, month, heatmap } = activity;
+  const { workouts, minutes, rxPercent } = month;
   return (
     <View className="gap-3 pb-2 pt-4">
       <UnreadableNotice />
@@ -30,10 +30,10 @@ export const LogSummary = memo(function LogSummary({ entries }: { entries: reado
           </View>
         </View>
       </Card>
-      <HeatmapCard days={heatmapDays(entries, today)} />
+      <HeatmapCard days={heatmap} />
       <Text variant="overline" tone="muted" role="heading" aria-level={2} className="pt-2">
-        {countOf(entries.length, 'workout')}
+        {countOf(entryCount, 'workout')}
       </Text>
     </View>
   );
-});
+}

@@ -1,9 +1,9 @@
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
+import { useEntry } from '@workout-timer/app-core/features/records/hooks/use-log';
 import type { LogEntry } from '@workout-timer/catalog';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Screen } from '@/src/components/screen';
-import { useEntry } from '../hooks/use-entry';
 
 type Props = { entryId: string; children: (entry: LogEntry) => ReactNode };
 

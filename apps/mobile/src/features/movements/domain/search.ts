@@ -19,6 +19,9 @@ const shorthand = new Map(
   }),
 );
 
+// Hermes builds a new collator for each `localeCompare`.
+const alphabet = new Intl.Collator('en');
+
 const wordsOf = (text: string) => text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 
 // Without its spaces and hyphens, "Pull-up" holds "pullup" as well as "pull" and "up".
@@ -40,5 +43,5 @@ export function searchMovements(movements: readonly Movement[], query: string): 
     words[0]?.some((reading) => runTogether(name).startsWith(reading)) ? 0 : 1;
   return movements
     .filter(matches)
-    .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+    .sort((a, b) => rank(a) - rank(b) || alphabet.compare(a.name, b.name));
 }

@@ -45,10 +45,9 @@ export function MovementList({ movements, selectedIds, maxSelected = Infinity, o
         // A new search starts from the top.
         key={query}
         data={found}
-
+        estimatedItemSize={76}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-
         renderItem={({ item }) => (
           <MovementRow
             movement={item}

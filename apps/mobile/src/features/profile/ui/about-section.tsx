@@ -2,14 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { Card } from '@workout-timer/app-core/components/card';
 import { Notice } from '@workout-timer/app-core/components/notice';
 import { SettingRow } from '@workout-timer/app-core/components/setting-row';
-import { isAvailableAsync, requestReview } from 'expo-store-review';
 import Star from 'lucide-react-native/icons/star';
 import { LegalText } from '@/src/features/billing/ui/legal-text';
-
-async function askForRating() {
-  if (!(await isAvailableAsync())) throw new Error('No store on this device takes ratings.');
-  await requestReview();
-}
+import { askForRating } from '@/src/lib/ask-for-rating';
 
 export function AboutSection() {
   const rating = useMutation({ mutationFn: askForRating });

@@ -1,7 +1,7 @@
 import { Card } from '@workout-timer/app-core/components/card';
 import { Checklist } from '@workout-timer/app-core/components/checklist';
 import { Chip } from '@workout-timer/app-core/components/chip';
-import { Deferred } from '@workout-timer/app-core/components/deferred';
+import { useIsLater } from '@workout-timer/app-core/components/deferred';
 import { Text } from '@workout-timer/app-core/components/text';
 import { equipment, equipmentGroups, skills } from '@workout-timer/catalog';
 import { View } from 'react-native';
@@ -9,10 +9,16 @@ import { useController, type Control } from 'react-hook-form';
 import type { AthleteChoices } from '../hooks/use-athlete-form';
 
 const everything = equipment.map(({ id }) => id);
+const groups = equipmentGroups.map((name) => ({
+  name,
+  options: equipment.filter(({ group }) => group === name),
+}));
+const GROUPS_IN_SIGHT = 2;
 
 export function KitFields({ control }: { control: Control<AthleteChoices> }) {
   const { field: kit } = useController({ control, name: 'equipment' });
   const { field: held } = useController({ control, name: 'skills' });
+  const isLater = useIsLater();
   return (
     <>
       <Card
@@ -23,25 +29,20 @@ export function KitFields({ control }: { control: Control<AthleteChoices> }) {
           <Chip label="Tick all" onPress={() => kit.onChange(everything)} />
           <Chip label="Clear" onPress={() => kit.onChange([])} />
         </View>
-        {equipmentGroups.map((group) => (
-          <View key={group} className="gap-2">
+        {groups.slice(0, isLater ? undefined : GROUPS_IN_SIGHT).map(({ name, options }) => (
+          <View key={name} className="gap-2">
             <Text variant="overline" tone="muted">
-              {group}
+              {name}
             </Text>
-            <Checklist
-              label={group}
-              options={equipment.filter((item) => item.group === group)}
-              value={kit.value}
-              onChange={kit.onChange}
-            />
+            <Checklist label={name} options={options} value={kit.value} onChange={kit.onChange} />
           </View>
         ))}
       </Card>
-      <Deferred>
+      {isLater && (
         <Card title="Skills" hint="These are only prescribed once you tick them.">
           <Checklist label="Skills" options={skills} value={held.value} onChange={held.onChange} />
         </Card>
-      </Deferred>
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { SavedPlan } from '@workout-timer/catalog';
 import { Loading } from '@workout-timer/app-core/components/loading';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
-import { List } from '@/src/components/list';
+import { NewestFew } from '@/src/components/newest-few';
 import { SavedPlanRow } from './saved-plan-row';
 
 export function SavedPlanList({ onOpen }: { onOpen: (plan: SavedPlan) => void }) {
@@ -30,25 +30,23 @@ export function SavedPlanList({ onOpen }: { onOpen: (plan: SavedPlan) => void })
 
   return (
     <>
-      <List
-        data={plans}
-
-        contentContainerStyle={{ paddingTop: 16 }}
-        renderItem={({ item }) => (
+      {plans.length === 0 && (
+        <EmptyState
+          icon={Bookmark}
+          title="No saved plans yet."
+          hint="Tap Save plan on a workout that you want to do again."
+        />
+      )}
+      <NewestFew items={plans}>
+        {(plan) => (
           <SavedPlanRow
-            plan={item}
-            onOpen={() => onOpen(item)}
-            onDelete={() => setIdToDelete(item.id)}
+            key={plan.id}
+            plan={plan}
+            onOpen={() => onOpen(plan)}
+            onDelete={() => setIdToDelete(plan.id)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Bookmark}
-            title="No saved plans yet."
-            hint="Tap Save plan on a workout that you want to do again."
-          />
-        }
-      />
+      </NewestFew>
       <ConfirmDialog
         visible={idToDelete !== undefined}
         title="Delete this plan?"

@@ -5,7 +5,7 @@ import { featureNeededBy } from '@workout-timer/app-core/features/billing/domain
 import { useIsUnlocked } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
 import { formatTones } from '@workout-timer/app-core/features/plan/ui/format-tones';
 import { useProfile } from '@workout-timer/app-core/features/records/hooks/use-profile';
-import { describePlan, planTitle, type WorkoutPlan } from '@workout-timer/catalog';
+import { describePlan, planInUnit, planTitle, type WorkoutPlan } from '@workout-timer/catalog';
 import Lock from 'lucide-react-native/icons/lock';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
@@ -21,7 +21,7 @@ export function SavedPlanRow({ plan, onOpen, onDelete }: Props) {
     <View className="mb-2 flex-row items-center gap-1">
       <ListRow
         title={title}
-        subtitle={describePlan(plan, profile)}
+        subtitle={describePlan(planInUnit(plan, profile.weightUnit), profile)}
         strip={formatTones[plan.format]}
         className="flex-1"
         onPress={onOpen}

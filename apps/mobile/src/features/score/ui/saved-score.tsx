@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@workout-timer/app-core/components/button';
 import { EmptyState } from '@workout-timer/app-core/components/empty-state';
 import { useIsUnlocked } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
+import { useEntry } from '@workout-timer/app-core/features/records/hooks/use-log';
 import type { LogEntry } from '@workout-timer/catalog';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { Screen } from '@/src/components/screen';
-import { useEntry } from '../../log/hooks/use-entry';
 import { ResultCard } from '../../log/ui/result-card';
 
 export function SavedScore({ saved, onDone }: { saved: LogEntry; onDone: () => void }) {

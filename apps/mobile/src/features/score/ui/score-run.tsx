@@ -42,7 +42,7 @@ export function ScoreRun({ checkpoint, ...callbacks }: Props) {
         </Text>
       </View>
       <ScoreFields {...score} />
-      <SplitsCard splitsSec={score.entry.splitsSec} />
+      <SplitsCard entry={score.entry} />
       <Button
         variant="danger"
         label="Discard"

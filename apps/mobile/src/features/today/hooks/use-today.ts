@@ -1,11 +1,11 @@
 import { featureByMode } from '@workout-timer/app-core/features/billing/domain/gates';
-import { useLog } from '@workout-timer/app-core/features/records/hooks/use-log';
+import { useRecentEntries } from '@workout-timer/app-core/features/records/hooks/use-log';
 import {
   useProfile,
   useUpdateProfile,
 } from '@workout-timer/app-core/features/records/hooks/use-profile';
 import { newId } from '@workout-timer/app-core/lib/id';
-import type { GeneratorMode } from '@workout-timer/catalog';
+import { planInUnit, type GeneratorMode } from '@workout-timer/catalog';
 import { generatePlan, swapMovement, type PlanResult } from '@workout-timer/generator';
 import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
@@ -14,40 +14,45 @@ import { askTheSame, suitsAthlete, wishesOf, type Wishes } from '../domain/wishe
 
 export type Today = ReturnType<typeof useToday>;
 
+const freshIdentity = () => ({
+  seed: Math.floor(Math.random() * 2 ** 31),
+  id: newId(),
+  createdAt: new Date().toISOString(),
+});
+
 /** Today's plan, the controls that ask for the next one, and every way to change it. */
 export function useToday() {
   const profile = useProfile();
-  const { data: history } = useLog();
-  const update = useUpdateProfile();
+  const history = useRecentEntries();
+  const { mutate: updateProfile, error: saveError } = useUpdateProfile();
   const gate = useGate();
 
-  const plan = profile.todayPlan;
-  const { defaultBudgetMin } = profile;
+  const { todayPlan, defaultBudgetMin, weightUnit } = profile;
+  const plan = useMemo(
+    () => todayPlan && planInUnit(todayPlan, weightUnit),
+    [todayPlan, weightUnit],
+  );
+  const planId = plan?.id;
   const answered = useMemo(() => wishesOf(plan, defaultBudgetMin), [plan, defaultBudgetMin]);
   // Tied to the plan, so that the controls follow one that comes from Saved plans or from sync.
   const [draft, setDraft] = useState<{ planId?: string; wishes: Wishes; refusal?: string }>();
-  const current = draft?.planId === plan?.id ? draft : undefined;
+  const current = draft && draft.planId === planId ? draft : undefined;
   const wishes = current?.wishes ?? answered;
 
-  const result = useMemo(
-    () => plan && history?.find((entry) => entry.planSnapshot.id === plan.id),
-    [history, plan],
-  );
+  const result = history?.find((entry) => entry.planSnapshot.id === planId);
 
   const inputs = () => ({
     profile,
     history,
-    seed: Math.floor(Math.random() * 2 ** 31),
-    id: newId(),
-    createdAt: new Date().toISOString(),
+    ...freshIdentity(),
   });
 
   const replacePlan = (mode: GeneratorMode, build: () => PlanResult) =>
     gate(featureByMode[mode], () => {
       const built = build();
-      if (!built.ok) return setDraft({ planId: plan?.id, wishes, refusal: built.message });
-      update.mutate({ todayPlan: built.plan, defaultBudgetMin: wishes.budgetMin });
-      if (current?.refusal) setDraft({ planId: plan?.id, wishes });
+      if (!built.ok) return setDraft({ planId, wishes, refusal: built.message });
+      updateProfile({ todayPlan: built.plan, defaultBudgetMin: wishes.budgetMin });
+      if (current?.refusal) setDraft({ planId, wishes });
     });
 
   const generate = (asked: Wishes, excludedEquipment: string[], previous?: typeof plan) =>
@@ -60,14 +65,14 @@ export function useToday() {
     /** The latest entry for this plan, once it has been done. */
     result,
     wishes,
-    error: current?.refusal ?? update.error?.message,
+    error: current?.refusal ?? saveError?.message,
     isOutdated: plan !== undefined && !suitsAthlete(plan, profile),
     hasNewWishes: !askTheSame(wishes, answered),
 
     // These keep their identity, so that a card is redrawn only when what it shows has changed.
     wish: useLatestCallback((changes: Partial<Wishes>) =>
       gate(changes.mode && featureByMode[changes.mode], () =>
-        setDraft({ planId: plan?.id, wishes: { ...wishes, ...changes } }),
+        setDraft({ planId, wishes: { ...wishes, ...changes } }),
       ),
     ),
     /** A fresh plan, from all of the athlete's equipment. */

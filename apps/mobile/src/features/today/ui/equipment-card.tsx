@@ -6,13 +6,13 @@ import { useProfile } from '@workout-timer/app-core/features/records/hooks/use-p
 import { equipmentName, planEquipment, type WorkoutPlan } from '@workout-timer/catalog';
 import Ban from 'lucide-react-native/icons/ban';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 type Props = { plan: WorkoutPlan; onExclude: (equipmentIds: string[]) => void };
 
-export const EquipmentCard = memo(function EquipmentCard({ plan, onExclude }: Props) {
-  const used = planEquipment(plan, useProfile().equipment);
+export function EquipmentCard({ plan, onExclude }: Props) {
+  const { equipment } = useProfile();
+  const used = planEquipment(plan, equipment);
   const excluded = plan.excludedEquipment;
 
   return (
@@ -40,4 +40,4 @@ export const EquipmentCard = memo(function EquipmentCard({ plan, onExclude }: Pr
       })}
     </Card>
   );
-});
+}

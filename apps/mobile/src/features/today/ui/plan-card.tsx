@@ -24,7 +24,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 type Props = {
@@ -36,14 +36,8 @@ type Props = {
   onSwap: (movementId: string) => void;
 };
 
-export const PlanCard = memo(function PlanCard({
-  plan,
-  done,
-  canSwap,
-  onRegenerate,
-  onSwap,
-}: Props) {
-  const profile = useProfile();
+export function PlanCard({ plan, done, canSwap, onRegenerate, onSwap }: Props) {
+  const { weightUnit, loadStandard } = useProfile();
   const outlook = useOutlook(plan);
   const isSaved = useSavedPlans().data?.some(({ id }) => id === plan.id);
   const save = useSavePlan();
@@ -72,7 +66,7 @@ export const PlanCard = memo(function PlanCard({
       </View>
       <PlanBoard
         plan={plan}
-        options={profile}
+        options={{ weightUnit, loadStandard }}
         noteFor={outlook.noteFor}
         wrapLine={canSwap ? asSwapButton : undefined}
       />
@@ -89,4 +83,4 @@ export const PlanCard = memo(function PlanCard({
       {save.error && <Notice kind="error" message={save.error.message} />}
     </Card>
   );
-});
+}

@@ -2,9 +2,8 @@ import { Card } from '@workout-timer/app-core/components/card';
 import { Checklist } from '@workout-timer/app-core/components/checklist';
 import { SegmentedControl } from '@workout-timer/app-core/components/segmented-control';
 import { featureByMode } from '@workout-timer/app-core/features/billing/domain/gates';
-import { useEntitlement } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
+import { useUnlocks } from '@workout-timer/app-core/features/billing/hooks/use-entitlement';
 import { bodyParts } from '@workout-timer/catalog';
-import { memo } from 'react';
 import type { Today } from '../hooks/use-today';
 import { BudgetSlider } from './budget-slider';
 import { MovementPicks } from './movement-picks';
@@ -16,18 +15,15 @@ const modes = [
   { value: 'hyrox', label: 'Hyrox' },
 ] as const;
 
-export const WishesCard = memo(function WishesCard({
-  wishes,
-  wish,
-}: Pick<Today, 'wishes' | 'wish'>) {
-  const isMember = useEntitlement().data?.active;
+export function WishesCard({ wishes, wish }: Pick<Today, 'wishes' | 'wish'>) {
+  const isUnlocked = useUnlocks();
   return (
     <>
       <SegmentedControl
         label="Mode"
         options={modes.map((mode) => ({
           ...mode,
-          locked: mode.value in featureByMode && !isMember,
+          locked: !isUnlocked(featureByMode[mode.value]),
         }))}
         value={wishes.mode}
         onChange={(mode) => wish({ mode })}
@@ -51,4 +47,4 @@ export const WishesCard = memo(function WishesCard({
       </Card>
     </>
   );
-});
+}
