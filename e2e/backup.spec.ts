@@ -50,6 +50,21 @@ test('a backup restores a new phone after its onboarding, and only once', async 
   await expect(page.getByText('nothing new')).toBeVisible();
 });
 
+test('a long backup keeps the emoji that fall between its pieces', async ({ page }) => {
+  await seed(page);
+  await openYou(page);
+  const notes = '🥵'.repeat(500);
+  const long = sampleLog(1200).map((entry) => ({ ...entry, notes }));
+  const text = JSON.stringify({ ...(await exported(page)), log: long });
+  // The file is read a million bytes at a time. Spaces move that cut into an emoji.
+  const bytes = Buffer.from(text);
+  const padding = ' '.repeat(1_000_000 - 2 - bytes.lastIndexOf('🥵', 999_990));
+  await pickBackup(page, Buffer.from(padding + text));
+  await tap(page, 'Import');
+  await expect(page.getByText('Backup imported.')).toBeVisible();
+  expect((await exported(page)).log.map((entry) => entry.notes)).toEqual(long.map(() => notes));
+});
+
 test('two tabs that write at once lose nothing, and see each other', async ({ page, context }) => {
   await seed(page);
   const tabs = [page, await context.newPage()];

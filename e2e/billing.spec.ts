@@ -4,7 +4,7 @@ import { generatePlan } from '@workout-timer/generator';
 import { resultOf } from '../test/results';
 import { sampleProfile } from '../test/sample-log';
 import { seed } from './support/seed';
-import { button, download, onboard, openTab, planCard, tap } from './support/steps';
+import { button, download, onboard, openBenchmark, openTab, planCard, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const paywall = (page) => page.getByRole('heading', { name: 'Unlock everything' });
@@ -18,17 +18,7 @@ async function expectPaywall(page) {
   await expect(paywall(page)).toBeHidden();
 }
 
-/** Scrolls the Benchmarks tab, which draws its rows as they come near, and opens one. */
-async function openBenchmark(page, id) {
-  await openTab(page, 'Benchmarks');
-  const row = button(page, new RegExp(`^${benchmarkById(id).name}`));
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    await expect(row).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [0] });
-  await row.click();
-}
+const openById = (page, id) => openBenchmark(page, benchmarkById(id).name);
 
 const frans = [
   resultOf('fran', '2027-01-02', {
@@ -40,7 +30,7 @@ const frans = [
 
 test('acceptance 8: a Hero benchmark opens the paywall, not the clock', async ({ page }) => {
   await onboard(page);
-  await openBenchmark(page, 'murph');
+  await openById(page, 'murph');
   await expectPaywall(page);
   await expect(button(page, 'Lock In')).toBeHidden();
 });
@@ -75,7 +65,7 @@ test('every paid feature is locked until a purchase, and open after it', async (
   await expect(page.getByLabel(/^Heaviest/)).toBeHidden();
   await tap(page, 'Back');
 
-  await openBenchmark(page, 'hyrox-pro');
+  await openById(page, 'hyrox-pro');
   await expect(page.getByText('This is a test purchase.')).toBeVisible();
   await tap(page, 'Purchase');
   await expect(paywall(page)).toBeHidden();
@@ -92,7 +82,7 @@ test('every paid feature is locked until a purchase, and open after it', async (
   await tap(page, /^Thruster/);
   await expect(page.getByLabel(/^Heaviest/)).toBeVisible();
   await tap(page, 'Back');
-  await openBenchmark(page, 'hyrox-pro');
+  await openById(page, 'hyrox-pro');
   await tap(page, 'Lock In');
   await expect(countIn(page)).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
   startWork,
   tapRound,
 } from './support/clock';
-import { button, tap } from './support/steps';
+import { button, openTab, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -40,6 +40,81 @@ test('For Time climbs down its ladder, and a finish can be undone from Score', a
   await tap(page, 'Back');
   await tap(page, 'Undo finish');
   await shows(page, 'Round 2 of 3');
+});
+
+test('a Hyrox is tapped off station by station, and its splits reach the entry', async ({
+  page,
+}) => {
+  const next = async (sec) => {
+    await skip(page, sec);
+    await tap(page, 'Next');
+  };
+  await startWork(page, benchmark('hyrox-open'));
+  await next(300);
+  await next(240);
+  await tap(page, 'Undo next');
+  await page.reload();
+  await tap(page, 'Resume workout');
+  await shows(page, 'Station 2 of 16');
+  await shows(page, '1000 m Ski erg');
+  await shows(page, 'Next: 1000 m Run');
+  for (let station = 2; station < 16; station++) await next(60);
+  await expect(button(page, 'Next')).toHaveCount(0);
+  await skip(page, 420);
+  await tap(page, 'Finish');
+
+  const splits = page.getByRole('list', { name: 'Station splits' }).getByRole('listitem');
+  await expect(splits).toHaveCount(16);
+  await tap(page, 'Save');
+  await tap(page, 'Done');
+  await openTab(page, 'Log');
+  await tap(page, /^Hyrox Open/);
+  await expect(splits.first()).toHaveText(/^1000 m Run5:\d\d$/);
+  await expect(splits.last()).toHaveText(/^100 Wall balls7:\d\d$/);
+  await expect(page.getByText(/^R1 /)).toHaveCount(0);
+});
+
+for (const { id, line, leastPx } of [
+  { id: 'hyrox-open', line: '1000 m Run', leastPx: 36 },
+  { id: 'cindy', line: '15 Air squats', leastPx: 26 },
+]) {
+  test(`${line} is large and in view, upright and on its side`, async ({ page }) => {
+    await startWork(page, benchmark(id));
+    const work = page.getByText(line, { exact: true }).filter({ visible: true }).last();
+    for (const [width, height] of [
+      [390, 844],
+      [844, 390],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await expect(async () => {
+        const size = await work.evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
+        expect(size).toBeGreaterThanOrEqual(leastPx);
+        await expect(work).toBeInViewport({ ratio: 1 });
+      }).toPass({ timeout: 10_000 });
+    }
+  });
+}
+
+test('the count-in shows the first two stations whole on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startPlan(page, benchmark('hyrox-open'));
+  await expect(page.getByText('Then: 1000 m Ski erg')).toBeInViewport({ ratio: 1 });
+});
+
+test("Barbara's rounds are timed without her rests, and only the last says Finish", async ({
+  page,
+}) => {
+  await startWork(page, benchmark('barbara'));
+  for (let block = 1; block < 5; block++) {
+    await skip(page, 300);
+    await tap(page, 'Finish block');
+    await shows(page, /^Done in 5:\d\d$/);
+    await skip(page, 180);
+  }
+  await skip(page, 360);
+  await tap(page, 'Finish');
+  await shows(page, /^R2 · 5:\d\d$/);
+  await shows(page, /^R5 · 6:\d\d$/);
 });
 
 test('an AMRAP counts rounds and reps, and End scores them', async ({ page }) => {
@@ -173,6 +248,7 @@ test.describe(() => {
     await hold(820, 720);
     const plan = page.getByRole('region', { name: 'Plan', exact: true });
     await expect(plan).toContainText('5 × AMRAP 3 min');
+    await expect(plan.getByText('6 Push-ups')).toHaveCSS('font-size', '24px');
     expect((await box(digits(page))).x).toBeGreaterThanOrEqual(410);
     await page.getByRole('switch', { name: 'Tabletop layout' }).click();
     await expect(plan).toBeHidden();

@@ -100,7 +100,7 @@ test('a pause is silent, and sound comes back after a reload', async ({ page }) 
   expect(await heard.beeps()).toBe(0);
 
   await page.reload();
-  await page.getByRole('dialog').getByRole('button', { name: 'Resume' }).click();
+  await tap(page, 'Resume workout');
   await expect(page.getByRole('dialog')).toBeHidden();
   await tap(page, 'Resume');
   await expect.poll(heard.beeps).toBe(4);

@@ -1,7 +1,7 @@
 import { member, resultOf } from '../test/results';
-import { sampleProfile } from '../test/sample-log';
+import { sampleLog, sampleProfile } from '../test/sample-log';
 import { seed } from './support/seed';
-import { button, openTab, tap } from './support/steps';
+import { button, openBenchmark, openTab, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 const thrusters = (loadKg) => [{ movementId: 'thruster', loadKg }];
@@ -176,4 +176,57 @@ test('the log works while Skia cannot be fetched, and draws once it can', async 
   await page.unroute('**/canvaskit.wasm');
   await tap(page, 'Try again');
   await expect(button(page, 'Share')).toBeEnabled();
+});
+
+test('a long log draws only the rows near the screen after a save, and scrolls to its oldest', async ({
+  page,
+}) => {
+  const oldest = resultOf('fran', '2001-02-03', { scoreTimeSec: 300 });
+  const profile = sampleProfile({ countInSec: 5 });
+  await seed(page, { log: [...sampleLog(150), oldest], profile, documents: member });
+  await page.goto('/');
+  await openTab(page, 'Log');
+  const drawn = page.locator('button', { hasText: / 20\d\d/ });
+  await expect(drawn.nth(12)).toBeAttached();
+
+  await openBenchmark(page, 'Cindy');
+  await tap(page, 'Lock In');
+  await expect(button(page, '+1 Rep')).toBeVisible();
+  for (const name of ['End', 'Score what I did']) await tap(page, name);
+  for (const name of ['Save', 'Done']) await tap(page, name);
+  await expect(page.getByText('152 workouts')).toBeVisible();
+  await page.waitForTimeout(2000);
+  expect(await drawn.count()).toBeLessThanOrEqual(40);
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(row(page, '3 Feb 2001')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [100] });
+});
+
+const dailyFrans = Array.from({ length: 28 }, (_, index) =>
+  resultOf('fran', `2026-02-${String(index + 1).padStart(2, '0')}`, { scoreTimeSec: 300 }),
+);
+
+test('the keyboard goes down the log in the order shown', async ({ page }) => {
+  await openLog(page, { log: dailyFrans });
+  await button(page, / 28 Feb/).focus();
+  for (let day = 27; day >= 1; day--) {
+    const next = button(page, new RegExp(` ${day} Feb`));
+    await expect(next).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(next).toBeFocused();
+  }
+});
+
+test('a benchmark shows its ten newest results, and older ones on request', async ({ page }) => {
+  await openLog(page, { log: dailyFrans });
+  await openBenchmark(page, 'Fran');
+  await expect(rows(page)).toHaveCount(10);
+  await expect(rows(page).first()).toContainText('28 Feb 2026');
+  await tap(page, 'Show older');
+  await tap(page, 'Show older');
+  await expect(rows(page)).toHaveCount(28);
+  await expect(button(page, 'Show older')).toBeHidden();
 });

@@ -1,15 +1,17 @@
 import { pickBackup } from './support/backup';
 import { expectScoreScreen, shows, skip } from './support/clock';
+import { choose, csvRows, expectStats, field, race, saveScore } from './support/month';
 import {
-  choose,
-  csvRows,
-  expectStats,
-  field,
+  button,
+  download,
+  onboard,
   openBenchmark,
-  race,
-  saveScore,
-} from './support/month';
-import { button, download, onboard, openTab, planCard, rebuild, spin, tap } from './support/steps';
+  openTab,
+  planCard,
+  rebuild,
+  spin,
+  tap,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const morningOf = (day) => `2027-03-${String(day).padStart(2, '0')}T07:00:00Z`;
@@ -39,6 +41,7 @@ test('a novice in a hotel room trains through March', async ({ page }) => {
   }
 
   await openBenchmark(page, 'Chelsea');
+  await shows(page, /^About \d+ intervals$/);
   await shows(page, 'Our estimate for novice level, as prescribed for women.');
   await tap(page, 'Lock In');
   await shows(page, 'Get ready');

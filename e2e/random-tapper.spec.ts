@@ -1,6 +1,7 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { sampleLog } from '../test/sample-log';
+import { pickSharedFolder } from './support/devices';
 import { seed } from './support/seed';
 import { storedRecords } from './support/stored';
 import { openTab } from './support/steps';
@@ -39,10 +40,9 @@ test('a random tapper meets no crash, no dead end and no lost entry', async ({ p
   const below = (count) => uniformInt(random, 0, count - 1);
   const oneOf = (list) => list[below(list.length)];
 
-  page.on('filechooser', (chooser) => chooser.setFiles([]));
-  await page.addInitScript(() => {
-    window.showDirectoryPicker = () => navigator.storage.getDirectory();
-  });
+  // A reload may take the picker away before it is cancelled.
+  page.on('filechooser', (chooser) => chooser.setFiles([]).catch(() => {}));
+  await pickSharedFolder(page);
   await page.clock.install({ time: '2027-01-06T10:00:00Z' });
   await seed(page, { log: sampleLog(5) });
   await page.goto('/');

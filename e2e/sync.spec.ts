@@ -79,3 +79,26 @@ test('@sync is locked without a membership', async ({ page }) => {
   await page.getByRole('switch', { name: 'Sync, locked' }).click();
   await expect(button(page, 'Purchase')).toBeVisible();
 });
+
+test('@sync says when a file stays unreadable, until it has arrived', async ({ page }) => {
+  const writeFile = (text) =>
+    page.evaluate(async (text) => {
+      const folder = await navigator.storage.getDirectory();
+      const file = await (await folder.getFileHandle('a.json', { create: true })).createWritable();
+      await file.write(text);
+      await file.close();
+    }, text);
+  const notice = page.getByText('1 file in the sync folder cannot be read');
+  const pollsUntil = (visible) =>
+    expect(async () => {
+      await skip(page, 31);
+      await expect(notice).toBeVisible({ visible, timeout: 1500 });
+    }).toPass({ timeout: 40_000 });
+
+  await startSyncing(page, []);
+  await openTab(page, 'You');
+  await writeFile('{"format":"workout-timer-sync","version":1,"records":[');
+  await pollsUntil(true);
+  await writeFile('{"format":"workout-timer-sync","version":1,"records":[]}');
+  await pollsUntil(false);
+});

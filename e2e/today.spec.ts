@@ -160,6 +160,23 @@ test('settings are kept, and a plan built for the old ones says so', async ({ pa
   await expect(button(page, 'Equipment and skills')).toContainText('1 item, 1 skill');
 });
 
+test('a change of unit gives today and saved plans weights that exist', async ({ page }) => {
+  const profile = sampleProfile({ level: 'novice', loadStandard: 'women', weightUnit: 'lb' });
+  await seed(page, { profile: { ...profile, equipment: ['dumbbells'] }, documents: member });
+  await page.goto('/');
+  await pick(page, ['Dumbbell thruster']);
+  await tap(page, 'Generate');
+  await expect(planCard(page)).toContainText(/2\s×\s15\slb/);
+  await tap(page, 'Save plan');
+
+  await openTab(page, 'You');
+  await page.getByRole('radio', { name: 'Kilograms' }).click();
+  await openTab(page, 'Today');
+  await expect(planCard(page)).toContainText(/2\s×\s7\.5\skg/);
+  await tap(page, 'Saved plans');
+  await expect(page.getByRole('button', { name: /\d+ min$/ })).toContainText(/7\.5\skg/);
+});
+
 test.describe('@fold Today', () => {
   async function boxesAt(page, viewport) {
     await page.setViewportSize(viewport);

@@ -3,6 +3,7 @@ import { openMembersPhone, pickSharedFolder } from './support/devices';
 import { button, openTab, tap } from './support/steps';
 import { storedRecords } from './support/stored';
 import { expect, test } from './support/test';
+import { openCompanion } from './support/tour-companion';
 
 async function openTv(context) {
   const tv = await context.newPage();
@@ -61,4 +62,46 @@ test("@tv runs the phone's workout by remote, and it reaches the log", async ({
   await expect(button(page, /^Cindy/)).toContainText('2 rounds + 1 rep', { timeout: 45_000 });
   await tap(page, /^Cindy/);
   expect(await storedRecords(page, 'log/')).toMatchObject([{ device: 'tv', durationSec: 1200 }]);
+});
+
+test('@tv each screen starts on its main button, and Back asks before it ends', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openCompanion(page, 'tv', 'chelsea');
+  await expect(button(page, 'Start')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await shows(page, 'Get ready');
+  await skip(page, 100);
+
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep going')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await shows(page, 'Work');
+  await skip(page, 1800);
+  await expect(button(page, 'Save')).toBeFocused();
+});
+
+test('@tv says why a score cannot be saved', async ({ page }) => {
+  await page.clock.install();
+  await openCompanion(page, 'tv', 'chelsea');
+  await choose(page, 'Start');
+  await shows(page, 'Get ready');
+  await skip(page, 1900);
+  await choose(page, 'More rounds');
+  await choose(page, 'Save');
+  await shows(page, 'This workout has only 30 intervals.');
+});
+
+test('@tv runs a race with one key, station by station', async ({ page }) => {
+  await page.clock.install();
+  await openCompanion(page, 'tv', 'hyrox-open');
+  await choose(page, 'Start');
+  await shows(page, 'Get ready');
+  for (let station = 1; station <= 16; station++) {
+    await skip(page, 240);
+    await shows(page, `Station ${station} of 16`);
+    await page.keyboard.press('Enter');
+  }
+  await expect(button(page, 'Save')).toBeFocused();
 });

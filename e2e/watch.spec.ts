@@ -1,9 +1,11 @@
+import { DOUBLE_TAP_MS } from '@workout-timer/clock';
 import { seed } from './support/seed';
 import { shows, skip } from './support/clock';
 import { openMembersPhone } from './support/devices';
 import { button, openTab, tap } from './support/steps';
 import { storedRecords } from './support/stored';
 import { expect, test } from './support/test';
+import { openCompanion } from './support/tour-companion';
 
 /** Runs in the page: a Bluetooth strap that reports `bpm`, or a refusal when there is none. */
 function scriptStrap(bpm) {
@@ -74,4 +76,29 @@ test('@watch is locked without a membership', async ({ page, context }) => {
   const watch = await openWatch(context);
   await shows(watch, /needs a membership/);
   await expect(button(watch, 'Start')).toBeHidden();
+});
+
+test('@watch asks again before it discards a workout, even at a double tap', async ({ page }) => {
+  await openCompanion(page, 'watch', 'cindy');
+  await tap(page, 'Start');
+  await tap(page, 'End');
+  await button(page, 'Discard').dblclick();
+  await page.waitForTimeout(DOUBLE_TAP_MS);
+  await expect(button(page, 'Keep going')).toBeVisible();
+  await tap(page, 'Yes, discard it');
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('@watch shows the station and Next without a scroll', async ({ page }) => {
+  await page.setViewportSize({ width: 227, height: 227 });
+  await page.clock.install();
+  await openCompanion(page, 'watch', 'hyrox-open');
+  await tap(page, 'Start');
+  await shows(page, 'Get ready');
+  await skip(page, 300);
+  await tap(page, 'Next');
+
+  await shows(page, 'Station 2 of 16');
+  await expectOnRoundScreen(page.getByText('1000 m Ski erg').first());
+  await expect(button(page, 'Next')).toBeInViewport({ ratio: 1 });
 });

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { member } from '../../test/results';
 import { sampleProfile } from '../../test/sample-log';
 import { seed } from './seed';
 import { button, tap } from './steps';
@@ -15,7 +16,7 @@ export async function startPlan(page: Page, plan) {
   await seed(page, {
     profile: sampleProfile({ todayPlan: plan, countInSec: 15 }),
     // The Chief is a Hero workout, and so is paid.
-    documents: { entitlement: { active: true, product: 'lifetime', checkedAt: plan.createdAt } },
+    documents: member,
   });
   await page.clock.install();
   await page.goto('/');

@@ -1,16 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { expectScoreScreen, shows, skip } from './clock';
-import { download, openTab, tap } from './steps';
+import { download, openBenchmark, openTab, tap } from './steps';
 
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 
 export const choose = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).click();
-
-export async function openBenchmark(page: Page, name: string) {
-  await openTab(page, 'Benchmarks');
-  await tap(page, new RegExp(`^${name}`));
-}
 
 /** Locks in a For Time benchmark, finishes it after `time` (m:ss), and ends on Score. */
 export async function race(page: Page, name: string, time: string) {

@@ -11,11 +11,13 @@ type Seed = {
   documents?: Record<string, unknown>;
   /** Text to store exactly as given, by key. */
   raw?: Record<string, string>;
+  /** The phone app, unless given. */
+  app?: 'tv' | 'watch';
 };
 
-/** Writes straight into the phone app's IndexedDB. Follow it with `page.goto('/')`. */
+/** Writes straight into an app's IndexedDB. Follow it with `page.goto`. */
 export async function seed(page: Page, content: Seed = {}) {
-  const { log = [], profile = sampleProfile(), documents, raw } = content;
+  const { log = [], profile = sampleProfile(), documents, raw, app } = content;
   const values = [
     ...[...byShard('log', log)].map(([key, entries]) => [key, pack(entries)]),
     ...Object.entries({ profile, ...documents }).map(([key, value]) => [key, pack([value])]),
@@ -25,9 +27,9 @@ export async function seed(page: Page, content: Seed = {}) {
   await page.route('**/seed', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
   await page.goto('/seed');
   await page.evaluate(
-    (json) =>
+    ([database, json]) =>
       new Promise<void>((resolve, reject) => {
-        const request = indexedDB.open('workout-timer');
+        const request = indexedDB.open(database);
         request.onupgradeneeded = () => request.result.createObjectStore('values');
         request.onerror = () => reject(request.error);
         request.onsuccess = () => {
@@ -38,6 +40,6 @@ export async function seed(page: Page, content: Seed = {}) {
           transaction.onabort = () => reject(transaction.error);
         };
       }),
-    JSON.stringify(values),
+    [app ? `workout-timer/${app}` : 'workout-timer', JSON.stringify(values)] as const,
   );
 }

@@ -4,9 +4,34 @@ import { expect, type Locator, type Page } from '@playwright/test';
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
-export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
+/** A busy page can hold a sliding sheet still for two frames, which Playwright takes for rest. */
+const SLIDING = '[role="dialog"] [style*="translateY"]:not([style*="translateY(0px)"])';
+
+export const tap = (page: Page, name: string | RegExp) =>
+  button(page, name)
+    .and(page.locator(`button:not(${SLIDING} *)`))
+    .click();
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** Wheels the list on show, which draws its rows as they come near, from its top to `row`. */
+export async function scrollTo(page: Page, row: Locator) {
+  if (await row.isVisible()) return;
+  await page.mouse.move(200, 400);
+  let distance = -100_000;
+  await expect(async () => {
+    await page.mouse.wheel(0, distance);
+    distance = 500;
+    await expect(row).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+}
+
+export async function openBenchmark(page: Page, name: string) {
+  await openTab(page, 'Benchmarks');
+  const row = button(page, new RegExp(`^${name}`));
+  await scrollTo(page, row);
+  await row.click();
+}
 
 /** Opens the app for the first time and gets to Today. With nothing to tick, it taps Skip. */
 export async function onboard(page: Page, { tick = [] as string[], choose = [] as string[] } = {}) {

@@ -1,9 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 import { serveBuilds } from '../../scripts/web/serve';
 
-/** Makes every run of a test spin the same plans. */
+/**
+ * Makes every run of a test spin the same plans. Each click starts a stream of its own, since
+ * libraries draw more or fewer numbers between clicks as the timing varies.
+ */
 function loadTheDice() {
-  let state = 20270106;
+  let stream = 20270106;
+  let state = stream;
+  addEventListener('click', () => (state = stream = (stream * 16807) % 2147483647), true);
   Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
 }
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { sampleLog, sampleProfile } from '../../test/sample-log';
 import { seed } from './seed';
-import { button, openTab, planCard, spin, spinUntil, tap } from './steps';
+import { button, openBenchmark, openTab, planCard, spin, spinUntil, tap } from './steps';
 
 /** Walks through every screen and sheet of the phone app, and calls `look` on each. */
 export async function tour(page: Page, look: (screen: string) => Promise<void>) {
@@ -27,8 +27,8 @@ export async function tour(page: Page, look: (screen: string) => Promise<void>) 
   await seed(page, { log, profile: sampleProfile() });
   await page.goto('/');
   await openTab(page, 'Benchmarks');
-  await stop('benchmarks', button(page, /^Fran/));
-  await tap(page, /^Fran/);
+  await stop('benchmarks', button(page, /^Angie/));
+  await openBenchmark(page, 'Fran');
   await stop('benchmark', button(page, 'Lock In'));
   await tap(page, 'Back');
 
