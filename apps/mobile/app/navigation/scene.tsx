@@ -12,7 +12,8 @@ type SceneProps = { route: { key: string }; children: ReactNode };
 
 /**
  * Takes a covered screen out of a browser's sight, keyboard order and layout work. Unlike
- * `display: none` it keeps the finished layout, so coming back to the screen costs little.
+ * `display: none` it keeps the finished layout, so coming back to the screen costs little. Unlike
+ * `visibility: hidden` it holds back `onLayout`, so a tab that was never opened does not load Skia.
  */
 function Scene({ route, children }: SceneProps) {
   const isInFront = use(FrontKey) === route.key;
