@@ -1,4 +1,5 @@
 import { member, resultOf } from '../test/results';
+import { sampleLog } from '../test/sample-log';
 import { seed } from './support/seed';
 import { button, openTab, tap } from './support/steps';
 import { expect, test } from './support/test';
@@ -121,4 +122,18 @@ test('discarding asks first, then logs nothing and leaves no run behind', async 
   await page.reload();
   await openTab(page, 'Log');
   await expect(page.getByText('No workouts yet.')).toBeVisible();
+});
+
+test('a long log that is covered while a score is saved mounts only a screenful', async ({
+  page,
+}) => {
+  await launch(page, { log: sampleLog(2000, { lastDay: '2026-03-01' }) });
+  await openTab(page, 'Log');
+  await expect(heading(page, '2000 workouts')).toBeVisible();
+  await runFran(page);
+  await tap(page, 'Save');
+  await expect(result(page)).toBeVisible();
+  expect(await page.locator('button').count()).toBeLessThan(200);
+  await tap(page, 'Done');
+  await expect(button(page, /^Fran.*5 Mar 2026/)).toBeInViewport();
 });

@@ -66,6 +66,6 @@ test('devices agree, in whatever order profiles reach them', () => {
       expect(merged([b, c, a])).toEqual(result);
       expect(mergeProfile(result, b)).toBe(result);
     }),
-    { numRuns: 200 },
+    { numRuns: 500 },
   );
 });
