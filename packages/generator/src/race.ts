@@ -99,9 +99,10 @@ export function sizeCourse(
   const isRun = (leg: Leg) => leg.stage === raceRun;
   const stationSec = sumOf(legs, (leg) => (isRun(leg) ? 0 : doseSec(leg.stage)));
   const runWeight = ({ move }: Leg) => (move.id === raceRun.id ? REAL_RUN_WEIGHT : 1);
+  const runsWeight = sumOf(legs.filter(isRun), runWeight);
   const shareOf = (leg: Leg) =>
     isRun(leg)
-      ? (RUNNING_SHARE * runWeight(leg)) / sumOf(legs.filter(isRun), runWeight)
+      ? (RUNNING_SHARE * runWeight(leg)) / runsWeight
       : ((1 - RUNNING_SHARE) * doseSec(leg.stage)) / stationSec;
 
   // Like legs are sized as one, so that every run is the same length.

@@ -2,20 +2,18 @@ import { Text } from '@workout-timer/app-core/components/text';
 import { phaseLooks } from '@workout-timer/app-core/features/run/domain/phase-look';
 import { CountInDial } from '@workout-timer/app-core/features/run/ui/count-in-dial';
 import { WorkList } from '@workout-timer/app-core/features/run/ui/work-list';
-import type { ClockFace } from '@workout-timer/clock';
 import { ScrollView, View } from 'react-native';
 import { pauseControl } from '@workout-timer/app-core/features/run/domain/controls';
-import { ClockHeader, type HeaderProps } from './clock-header';
+import type { DisplayProps } from './clock-display';
+import { ClockHeader } from './clock-header';
 import { ControlButton } from './control-button';
 import { RunNotices } from '@workout-timer/app-core/features/run/ui/run-notices';
-
-type Props = { face: ClockFace; header: HeaderProps; width: number; height: number };
 
 /** The header, the word and Pause. */
 const AROUND_WORK_PT = 210;
 
 /** The whole screen counts down to the start, and shows what to get ready for. */
-export function CountIn({ face, header, width, height }: Props) {
+export function CountIn({ face, header, width, height }: DisplayProps) {
   const { word, digits } = phaseLooks[face.state];
   // A cover screen is nearly square, and has no room for the work list under the dial.
   const isWide = width > height * 0.9;

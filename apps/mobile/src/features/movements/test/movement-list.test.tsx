@@ -4,7 +4,6 @@ import { MovementList } from '../ui/movement-list';
 
 // The list adds its rows on timers, which would outlive the test.
 jest.useFakeTimers();
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 
 const few = ['burpee', 'row', 'thruster'].map(movementById);
 const checkbox = (name) => screen.getByRole('checkbox', { name });
